@@ -1,0 +1,116 @@
+import { isInRange } from '../limits';
+import { getMeasuredStepId, getMeasuredSteps } from '../study/study';
+import type { Cycle, Step, Study, TimeEntry } from '../study/types';
+import { calculateCycleTotalMs } from './cycleTotals';
+import { describeValues, type Distribution, type Summary } from './methods';
+
+/** One step in one cycle. In a step timer study it can hold several times. */
+export interface TimeCell {
+  times: TimeEntry[];
+  /** The sum of the counted times, or null if there is none. */
+  valueMs: number | null;
+  isSkipped: boolean;
+}
+
+export interface CycleRow {
+  cycle: Cycle;
+  /** Indexed by step. Undefined where the step is neither timed nor skipped. */
+  cells: (TimeCell | undefined)[];
+  totalMs: number | null;
+}
+
+export interface StepColumn {
+  step: Step;
+  distribution: Distribution | null;
+  performedCount: number;
+  skippedCount: number;
+  isAlwaysSkipped: boolean;
+}
+
+/** The steps × cycles table of a study, with the statistics that do not depend on the method. */
+export interface TimeTable {
+  rows: CycleRow[];
+  columns: StepColumn[];
+  cycleSummary: Summary | null;
+  countedCycleCount: number;
+}
+
+function buildRow(
+  study: Study,
+  cycle: Cycle,
+  stepIndexes: Record<string, number>,
+): CycleRow {
+  const cells: (TimeCell | undefined)[] = [];
+  for (const time of cycle.times) {
+    const stepIndex = stepIndexes[getMeasuredStepId(time)];
+    const cell = cells[stepIndex] ?? {
+      times: [],
+      valueMs: null,
+      isSkipped: false,
+    };
+    cell.times.push(time);
+    if (!time.deleted && !cycle.deleted) {
+      cell.valueMs = (cell.valueMs ?? 0) + time.durationMs;
+    }
+    cells[stepIndex] = cell;
+  }
+  for (const stepId of cycle.skippedStepIds ?? []) {
+    cells[stepIndexes[stepId]] = { times: [], valueMs: null, isSkipped: true };
+  }
+  return { cycle, cells, totalMs: calculateCycleTotalMs(study.steps, cycle) };
+}
+
+function buildColumn(
+  step: Step,
+  stepIndex: number,
+  rows: CycleRow[],
+): StepColumn {
+  const valuesMs: number[] = [];
+  let skippedCount = 0;
+  let hasDeletedTime = false;
+  for (const row of rows) {
+    const cell = row.cells[stepIndex];
+    if (!cell || row.cycle.deleted) {
+      continue;
+    }
+    if (cell.valueMs !== null) {
+      valuesMs.push(cell.valueMs);
+    } else if (cell.isSkipped) {
+      skippedCount += 1;
+    } else if (cell.times.some(time => time.flag !== 'unfinished')) {
+      hasDeletedTime = true;
+    }
+  }
+  return {
+    step,
+    distribution: describeValues(valuesMs),
+    performedCount: valuesMs.length,
+    skippedCount,
+    isAlwaysSkipped:
+      skippedCount > 0 && valuesMs.length === 0 && !hasDeletedTime,
+  };
+}
+
+export function buildTimeTable(study: Study): TimeTable {
+  const steps = getMeasuredSteps(study);
+  const stepIndexes = Object.fromEntries(
+    steps.map((step, index) => [step.id, index]),
+  );
+  const rows = study.cycles.map(cycle => buildRow(study, cycle, stepIndexes));
+  const totalsMs = rows.flatMap(row => row.totalMs ?? []);
+  return {
+    rows,
+    columns: steps.map((step, stepIndex) => buildColumn(step, stepIndex, rows)),
+    cycleSummary: describeValues(totalsMs)?.summary ?? null,
+    countedCycleCount: totalsMs.length,
+  };
+}
+
+/** Returns whether the IQR method drops the value of `cell`. */
+export function isOutlier(cell: TimeCell, column: StepColumn): boolean {
+  return (
+    cell.valueMs !== null &&
+    column.distribution !== null &&
+    !isInRange(cell.valueMs, column.distribution.inlierRange)
+  );
+}

@@ -1,0 +1,7 @@
+// Globals of Hermes and React Native that their type definitions lack.
+
+declare class TextEncoder {
+  encode(text: string): Uint8Array;
+}
+
+declare const performance: { now(): number };

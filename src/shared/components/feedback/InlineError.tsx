@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../theme/layout';
+import { spacing } from '../../theme/tokens';
+import { Icon } from '../display/Icon';
+import { DetailText } from '../display/ThemedText';
+
+export function InlineError({
+  message,
+}: {
+  message?: string | null;
+}): ReactElement | null {
+  if (!message) {
+    return null;
+  }
+  return (
+    <View accessible role="alert" aria-live="polite" style={styles.error}>
+      <View style={styles.icon}>
+        <Icon name="alert-circle" size={14} color="danger" />
+      </View>
+      <DetailText color="danger" style={layout.fill}>
+        {message}
+      </DetailText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { flexDirection: 'row', gap: spacing.xs },
+  icon: { paddingTop: 2 },
+});

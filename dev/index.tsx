@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { App } from '../src/app/App';
+import { createPreviewPlatform } from './createPreviewPlatform';
+import { keepDragsFromScrolling } from './keepDragsFromScrolling';
+
+const platform = createPreviewPlatform();
+
+function PreviewRoot(): ReactElement {
+  return <App platform={platform} />;
+}
+
+keepDragsFromScrolling();
+AppRegistry.registerComponent('Taktmark', () => PreviewRoot);
+AppRegistry.runApplication('Taktmark', {
+  rootTag: document.getElementById('root'),
+});

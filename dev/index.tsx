@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { App } from '../src/app/App';
 import { createPreviewPlatform } from './createPreviewPlatform';
-import { keepDragsFromScrolling } from './keepDragsFromScrolling';
+import { emulateNativeTouch } from './emulateNativeTouch';
 
 const platform = createPreviewPlatform();
 
@@ -10,7 +10,7 @@ function PreviewRoot(): ReactElement {
   return <App platform={platform} />;
 }
 
-keepDragsFromScrolling();
+emulateNativeTouch();
 AppRegistry.registerComponent('Taktmark', () => PreviewRoot);
 AppRegistry.runApplication('Taktmark', {
   rootTag: document.getElementById('root'),

@@ -111,6 +111,11 @@ function calculateTimes(
   };
 }
 
+/** A step that was always skipped has a share of zero. Any other needs a counted time. */
+export function hasDefinedShare(step: StepAnalysis): boolean {
+  return step.valueMs !== null || step.isAlwaysSkipped;
+}
+
 export function analyzeStudy(
   study: Study,
   table: TimeTable,
@@ -125,7 +130,7 @@ export function analyzeStudy(
     analyzeStep(column, method, standardFactor),
   );
   const unmeasuredSteps = steps
-    .filter(step => step.valueMs === null && !step.isAlwaysSkipped)
+    .filter(step => !hasDefinedShare(step))
     .map(({ step }) => step);
   const isMeasured =
     unmeasuredSteps.length === 0 && steps.some(step => step.weightedMs > 0);

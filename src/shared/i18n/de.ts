@@ -241,7 +241,7 @@ export const de: typeof en = {
   recorder: {
     awayMessage:
       'Messen Sie weiter, zählt diese Zeit mit. Beginnen Sie einen neuen Zyklus, bleibt der offene als unvollständig erhalten und die Uhr wartet auf Ihren nächsten Tipp.',
-    awayTitle: 'Sie waren {{duration}} weg',
+    awayTitle: 'Die App war {{duration}} nicht geöffnet',
     holdSpecialTime: 'Für Sonderzeit halten',
     keepTiming: 'Weiter messen',
     lap: 'Runde',
@@ -304,7 +304,7 @@ export const de: typeof en = {
     frameReadout: '{{time}} · Bild {{number}}',
     markStart: 'Start markieren',
     markStepEnd: 'Ende markieren',
-    markTooEarly: 'Wählen Sie ein Bild nach der letzten Marke bei {{time}}.',
+    markTooEarly: 'Gehen Sie hinter die Marke bei {{time}}.',
     missing: {
       title: 'Die Videodatei fehlt',
       message:

@@ -295,7 +295,7 @@ export const en = {
     frameReadout: '{{time}} · frame {{number}}',
     markStart: 'Mark start',
     markStepEnd: 'Mark step end',
-    markTooEarly: 'Go to a frame after the last mark at {{time}}.',
+    markTooEarly: 'Go past the last mark at {{time}}.',
     missing: {
       title: 'The video file is missing',
       message:

@@ -1,6 +1,7 @@
 import type { Accuracy } from '../../domain/statistics/accuracy';
 import {
   DEFAULT_RATING_PERCENT,
+  hasDefinedShare,
   hasStandardTime,
   type StepAnalysis,
   type StudyAnalysis,
@@ -48,11 +49,15 @@ export function describeSampleSize(
     : t('study.remainingCycles', { count: accuracy.remainingCycleCount });
 }
 
+/** Returns undefined for a step that was never skipped, or whose share is not defined. */
 export function describeFrequency(
   step: StepAnalysis,
   unit: TimeUnit,
   { t, formatTimeWithUnit }: Localizer,
-): string {
+): string | undefined {
+  if (step.skippedCount === 0 || !hasDefinedShare(step)) {
+    return undefined;
+  }
   return t('study.weightedStep', {
     performedCount: step.performedCount,
     cycleCount: step.performedCount + step.skippedCount,

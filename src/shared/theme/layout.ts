@@ -11,6 +11,14 @@ export const layout = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  /** The title in a `wrappingRow`. Wide figures move below it and do not squeeze it. */
+  rowTitle: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', minWidth: 0 },
+  rowEnd: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginLeft: 'auto',
+  },
   fieldRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   stack: { gap: spacing.md },
   compactStack: { gap: spacing.xs },

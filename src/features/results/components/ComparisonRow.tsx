@@ -58,12 +58,12 @@ export function ComparisonRow({
       )}
       style={styles.row}
     >
-      <View style={layout.row}>
-        <ThemedText style={layout.fill}>{name}</ThemedText>
-        <ThemedText isFigure weight="semiBold" color={difference.tone}>
-          {difference.time}
-        </ThemedText>
-        <View>
+      <View style={layout.wrappingRow}>
+        <ThemedText style={layout.shrink}>{name}</ThemedText>
+        <View style={layout.rowEnd}>
+          <ThemedText isFigure weight="semiBold" color={difference.tone}>
+            {difference.time}
+          </ThemedText>
           <Badge tone={difference.tone} label={changeLabel} />
         </View>
       </View>

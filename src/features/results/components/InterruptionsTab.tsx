@@ -33,8 +33,6 @@ export function InterruptionsTab({
       getKey={interruption => interruption.id}
       renderRow={item => (
         <ActionRow
-          icon="pause-circle"
-          tone="warning"
           title={
             joinDetails(
               item.cycleNumber !== null &&

@@ -11,9 +11,18 @@ import { useScreenMetrics } from '../../../shared/hooks/useScreenMetrics';
 import { useLocalizer } from '../../../shared/i18n/LanguageContext';
 import { joinDetails, NO_VALUE } from '../../../shared/i18n/localizer';
 import { describeSampleSize } from '../../../shared/i18n/studyTexts';
-import { spacing, TOUCH_TARGET_SIZE } from '../../../shared/theme/tokens';
+import {
+  spacing,
+  TOUCH_TARGET_SIZE,
+  type TextSize,
+} from '../../../shared/theme/tokens';
 
-const MAX_HERO_LENGTH = 6;
+function getFigureSize(text: string, isCompact: boolean): TextSize {
+  if (text.length > 10) {
+    return 'title';
+  }
+  return isCompact || text.length > 8 ? 'display' : 'hero';
+}
 
 interface ResultFiguresProps {
   analysis: StudyAnalysis;
@@ -29,14 +38,13 @@ export function ResultFigures({
   onPressAccuracy,
 }: ResultFiguresProps): ReactElement {
   const localizer = useLocalizer();
-  const { t, formatPercent, formatTime, formatTimeWithUnit } = localizer;
+  const { t, formatPercent, formatTimeWithUnit } = localizer;
   const { isCompact } = useScreenMetrics();
   const isEnough = accuracy?.remainingCycleCount === 0;
   const sampleSize = describeSampleSize(accuracy, localizer);
   const epsilon = accuracy
     ? t('study.epsilon', { percent: formatPercent(accuracy.epsilonPercent, 1) })
     : `${t('study.accuracy')} ${NO_VALUE}`;
-  const isLong = formatTime(times?.realCycleMs, unit).length > MAX_HERO_LENGTH;
 
   return (
     <View style={styles.figures}>
@@ -48,7 +56,10 @@ export function ResultFigures({
         <TimeFigure
           durationMs={times?.realCycleMs}
           unit={unit}
-          size={isCompact || isLong ? 'display' : 'hero'}
+          size={getFigureSize(
+            formatTimeWithUnit(times?.realCycleMs, unit),
+            isCompact,
+          )}
         />
         <DetailText>{t('study.realCycleTime')}</DetailText>
       </View>

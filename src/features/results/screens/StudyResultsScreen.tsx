@@ -105,24 +105,27 @@ export function StudyResultsScreen({
     <Screen
       {...screenProps}
       footer={
-        <ActionBar>
-          <Button
-            variant="secondary"
-            label={t('results.newRevision')}
-            onPress={viewModel.createRevision}
-          />
-          <Button
-            variant="secondary"
-            label={t('results.compare')}
-            onPress={viewModel.compareRevisions}
-          />
-          <Button
-            isGrowing
-            icon={isCompact ? undefined : 'share'}
-            label={t('export.title')}
-            onPress={viewModel.exportStudy}
-          />
-        </ActionBar>
+        // On a short screen the table needs the height.
+        !(isCompact && tab === 'cycles') && (
+          <ActionBar>
+            <Button
+              variant="secondary"
+              label={t('results.newRevision')}
+              onPress={viewModel.createRevision}
+            />
+            <Button
+              variant="secondary"
+              label={t('results.compare')}
+              onPress={viewModel.compareRevisions}
+            />
+            <Button
+              isGrowing
+              icon={isCompact ? undefined : 'share'}
+              label={t('export.title')}
+              onPress={viewModel.exportStudy}
+            />
+          </ActionBar>
+        )
       }
     >
       <View style={styles.switches}>

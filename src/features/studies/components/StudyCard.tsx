@@ -89,8 +89,8 @@ export const StudyCard = memo(function StudyCardContent({
             <Icon name={MODE_ICONS[study.mode]} size={14} />
             <DetailText>{modeName}</DetailText>
           </View>
-          <View style={layout.row}>
-            <View style={layout.fill}>
+          <View style={layout.wrappingRow}>
+            <View style={styles.title}>
               <ThemedText weight="semiBold" numberOfLines={3}>
                 {study.name}
               </ThemedText>
@@ -121,5 +121,6 @@ export const StudyCard = memo(function StudyCardContent({
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
   badges: { minHeight: spacing.xxl, paddingRight: spacing.xxl },
-  figure: { alignItems: 'flex-end' },
+  title: { flex: 1, minWidth: '55%' },
+  figure: { alignItems: 'flex-end', marginLeft: 'auto' },
 });

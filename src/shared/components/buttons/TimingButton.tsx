@@ -79,7 +79,8 @@ const useStyles = createThemedStyles(colors => ({
     pointerEvents: 'box-only',
   },
   stacked: {
-    minWidth: 56,
+    flex: 1,
+    minHeight: 52,
     flexDirection: 'column',
     gap: 2,
     paddingHorizontal: 6,

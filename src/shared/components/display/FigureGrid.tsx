@@ -7,6 +7,8 @@ import { spacing, type TextSize } from '../../theme/tokens';
 import { Figure } from './Figure';
 import { DetailText } from './ThemedText';
 
+const MAX_SHORT_VALUE_LENGTH = 8;
+
 export interface GridFigure extends KeyFigure {
   color?: TextColor;
   detail?: string;
@@ -20,6 +22,10 @@ interface FigureGridProps {
 /** Up to three figures share a row; four form two rows. */
 export function FigureGrid({ figures, size }: FigureGridProps): ReactElement {
   const { isCompact } = useScreenMetrics();
+  const preferredSize = size ?? (isCompact ? 'heading' : 'display');
+  const hasLongValue = figures.some(
+    ({ value }) => value.length > MAX_SHORT_VALUE_LENGTH,
+  );
   return (
     <View style={styles.grid}>
       {figures.map(({ label, value, unit, color, detail }) => (
@@ -36,7 +42,7 @@ export function FigureGrid({ figures, size }: FigureGridProps): ReactElement {
             value={value}
             unit={unit}
             color={color}
-            size={size ?? (isCompact ? 'heading' : 'display')}
+            size={hasLongValue ? 'title' : preferredSize}
           />
           <DetailText>{label}</DetailText>
           {!!detail && <DetailText isFigure>{detail}</DetailText>}

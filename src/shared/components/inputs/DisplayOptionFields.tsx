@@ -29,7 +29,7 @@ function MethodSwitch({
       selectedValue={options.method}
       getLabel={method => t(`study.methods.${method}`)}
       onSelect={method => onChange({ unit: options.unit, method })}
-      style={isInline && layout.fill}
+      style={isInline && styles.inlineSwitch}
     />
   );
 }
@@ -62,12 +62,14 @@ export function DisplayOptionBar({
 }: DisplayOptionProps & { onPressUnit(): void }): ReactElement {
   const { t } = useLocalizer();
   return (
-    <View style={layout.row}>
+    <View style={layout.wrappingRow}>
       <MethodSwitch isInline options={options} onChange={onChange} />
       <SelectButton
         isLabelHidden
         label={t('study.unit')}
-        value={UNIT_LABELS[options.unit]}
+        value={
+          options.unit === 's' ? t('study.units.s') : UNIT_LABELS[options.unit]
+        }
         onPress={onPressUnit}
         style={styles.unitButton}
       />
@@ -99,4 +101,7 @@ export function UnitDialog({
   );
 }
 
-const styles = StyleSheet.create({ unitButton: { minWidth: 76 } });
+const styles = StyleSheet.create({
+  inlineSwitch: { flexGrow: 1 },
+  unitButton: { minWidth: 76 },
+});

@@ -35,17 +35,19 @@ export function ExpandableRow({
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.summary}
       >
-        <View style={layout.row}>
-          <ThemedText style={layout.fill}>{title}</ThemedText>
-          {!!warning && (
-            <View>
-              <Badge tone="warning" label={warning} />
-            </View>
-          )}
-          <ThemedText isFigure weight="semiBold">
-            {value}
-          </ThemedText>
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+        <View style={layout.wrappingRow}>
+          <ThemedText style={layout.rowTitle}>{title}</ThemedText>
+          <View style={layout.rowEnd}>
+            {!!warning && (
+              <View>
+                <Badge tone="warning" label={warning} />
+              </View>
+            )}
+            <ThemedText isFigure weight="semiBold">
+              {value}
+            </ThemedText>
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+          </View>
         </View>
         {bar}
         {!!note && <DetailText size="caption">{note}</DetailText>}

@@ -17,6 +17,8 @@ import { GradientFill } from '../display/GradientFill';
 import { DetailText, ThemedText } from '../display/ThemedText';
 import { Card } from './Card';
 
+const MAX_SHORT_TITLE_LENGTH = 22;
+
 interface TitleRowProps {
   title: string;
   subtitle?: string;
@@ -36,9 +38,11 @@ function TitleRow({
   const { isDark } = useColors();
   const navigation = useStackNavigation();
   const isFocused = useIsFocused();
+  const isUnderStatusBar = useSafeAreaInsets().top > 0;
+  const titleSize = title.length > MAX_SHORT_TITLE_LENGTH ? 'body' : 'title';
   return (
     <View style={styles.titleRow}>
-      {isFocused && (
+      {isFocused && isUnderStatusBar && (
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       )}
       {kind === 'pushed' && (
@@ -51,9 +55,9 @@ function TitleRow({
       <View style={layout.fill}>
         <ThemedText
           role="heading"
-          size={kind === 'root' ? 'display' : 'title'}
+          size={kind === 'root' ? 'display' : titleSize}
           weight="extraBold"
-          numberOfLines={1}
+          numberOfLines={2}
         >
           {title}
         </ThemedText>

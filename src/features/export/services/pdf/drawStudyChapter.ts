@@ -120,11 +120,10 @@ function* drawStatistics(flow: PageFlow, analysis: StudyAnalysis): Task<void> {
       ]),
     ],
   );
-  const frequencyNotes = steps
-    .filter(step => step.skippedCount > 0)
-    .map(
-      step => `${step.step.name}: ${describeFrequency(step, unit, localizer)}`,
-    );
+  const frequencyNotes = steps.flatMap(step => {
+    const frequency = describeFrequency(step, unit, localizer);
+    return frequency ? [`${step.step.name}: ${frequency}`] : [];
+  });
   [...frequencyNotes, ...listAnalysisNotes(analysis, localizer)].forEach(note =>
     flow.addParagraph(note, TEXT_STYLES.note),
   );

@@ -7,6 +7,7 @@ import {
 } from '../../../../domain/statistics/methods';
 import {
   DEFAULT_RATING_PERCENT,
+  hasDefinedShare,
   type StepAnalysis,
   type StudyAnalysis,
 } from '../../../../domain/statistics/studyAnalysis';
@@ -138,10 +139,9 @@ function addWeightRows(
     formula: string,
     shareMs: number,
   ): Cell {
-    const isDefined = step.valueMs !== null || step.isAlwaysSkipped;
     return createTimeFormulaCell(
       `IF(${getAddress('count')}=0,${step.isAlwaysSkipped ? 0 : NO_VALUE_LITERAL},${formula})`,
-      isDefined ? shareMs : null,
+      hasDefinedShare(step) ? shareMs : null,
       unit,
     );
   }

@@ -108,7 +108,7 @@ function ProcessCard({
           >
             <IconTile icon={icon} tone={tone} />
             <View style={layout.fill}>
-              <View style={layout.row}>
+              <View style={styles.titleRow}>
                 <ThemedText
                   weight="semiBold"
                   numberOfLines={3}
@@ -207,6 +207,12 @@ const useStyles = createThemedStyles(colors => ({
     gap: spacing.md,
     paddingLeft: spacing.md,
     paddingVertical: spacing.md,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
   },
   figure: { flexGrow: 1, alignItems: 'flex-end' },
   offer: { borderTopWidth: 1, borderColor: colors.border },

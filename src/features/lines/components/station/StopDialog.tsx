@@ -93,7 +93,7 @@ export function StopDialog({
         values={STOP_TRIGGERS}
         selectedValue={triggerField.value}
         getLabel={trigger => t(`lines.triggers.${trigger}`)}
-        onSelect={triggerField.onChange}
+        onSelect={trigger => triggerField.onChange(trigger)}
       />
       <View style={layout.fieldRow}>
         <ControlledField

@@ -1,4 +1,3 @@
-import { max } from 'd3-array';
 import { type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
@@ -7,10 +6,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { DetailText } from '../../../../shared/components/display/ThemedText';
-import {
-  useContentWidth,
-  useScreenMetrics,
-} from '../../../../shared/hooks/useScreenMetrics';
+import { useScreenMetrics } from '../../../../shared/hooks/useScreenMetrics';
 import { useLocalizer } from '../../../../shared/i18n/LanguageContext';
 import { layout } from '../../../../shared/theme/layout';
 import { spacing } from '../../../../shared/theme/tokens';
@@ -18,13 +14,10 @@ import type { StudyResultsViewModel } from '../../viewmodels/useStudyResultsView
 import { useVisibleRange } from '../../viewmodels/useVisibleRange';
 import { CycleHandle } from './CycleHandle';
 import { PinnedRow } from './PinnedRow';
-import { CELL_PADDING, ROW_HEIGHT, useTableStyles } from './tableStyles';
+import { ROW_HEIGHT, useTableStyles } from './tableStyles';
 import { TimeCellButton } from './TimeCellButton';
+import { useColumnWidths } from './useColumnWidths';
 
-const DIGIT_WIDTH = 8;
-const LABEL_WIDTH = 66;
-const EDIT_ICON_WIDTH = 22;
-const MIN_COLUMN_WIDTH = 88;
 /** The most of the window's height that the table's rows can take. */
 const VIEWPORT_SHARE = 0.5;
 
@@ -36,8 +29,8 @@ export function CyclesTable({
 }): ReactElement {
   const tableStyles = useTableStyles();
   const { t, formatTime } = useLocalizer();
-  const { height, fontScale, isCompact } = useScreenMetrics();
-  const contentWidth = useContentWidth();
+  const { height, isCompact } = useScreenMetrics();
+
   const {
     analysis,
     options: { unit, method },
@@ -47,22 +40,12 @@ export function CyclesTable({
   const {
     steps,
     times,
-    table: { rows, columns, cycleSummary },
+    table: { rows, columns },
   } = analysis;
 
-  const longestMs = Math.max(
-    cycleSummary?.max ?? 0,
-    times?.realCycleMs ?? 0,
-    max(columns, column => column.distribution?.summary.max) ?? 0,
-  );
-  const valueWidth =
-    formatTime(longestMs, unit).length * DIGIT_WIDTH * fontScale;
-  const fixedWidth = LABEL_WIDTH * fontScale + valueWidth + 2 * CELL_PADDING;
-  const scrollWidth = contentWidth - fixedWidth - 2;
-  const columnWidth = Math.max(
-    MIN_COLUMN_WIDTH * fontScale,
-    valueWidth + EDIT_ICON_WIDTH + CELL_PADDING,
-    scrollWidth / columns.length,
+  const { fixedWidth, scrollWidth, columnWidth } = useColumnWidths(
+    analysis.table,
+    unit,
   );
 
   const [rowIndexes, setOffsetY] = useVisibleRange({
@@ -120,7 +103,7 @@ export function CyclesTable({
           kind="header"
           label={t('study.cycle')}
           total={t('study.total')}
-          getCellText={index => `${index + 1}\u00a0${columns[index].step.name}`}
+          getCellText={index => columns[index].step.name}
           {...pinnedProps}
         />
         <ScrollView

@@ -44,6 +44,7 @@ export const useTableStyles = createThemedStyles(colors => ({
     height: ROW_HEIGHT,
     alignItems: 'flex-end',
     justifyContent: 'center',
+    paddingLeft: spacing.xs,
     paddingRight: CELL_PADDING,
   },
   value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

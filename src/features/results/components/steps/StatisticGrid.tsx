@@ -9,9 +9,12 @@ import {
   DetailText,
   ThemedText,
 } from '../../../../shared/components/display/ThemedText';
+import { useScreenMetrics } from '../../../../shared/hooks/useScreenMetrics';
 import { useLocalizer } from '../../../../shared/i18n/LanguageContext';
 import { createThemedStyles } from '../../../../shared/theme/ThemeContext';
 import { radii, spacing } from '../../../../shared/theme/tokens';
+
+const MAX_SHORT_VALUE_LENGTH = 10;
 
 export function StatisticGrid({
   summary,
@@ -22,6 +25,10 @@ export function StatisticGrid({
 }): ReactElement {
   const styles = useStyles();
   const { t, formatTime } = useLocalizer();
+  const { fontScale } = useScreenMetrics();
+  const hasLongValues =
+    fontScale > 1 ||
+    formatTime(summary?.sum, unit).length > MAX_SHORT_VALUE_LENGTH;
   return (
     <View style={styles.grid}>
       {STATISTIC_NAMES.map(name => {
@@ -33,7 +40,7 @@ export function StatisticGrid({
             accessible
             role="group"
             aria-label={`${label}: ${value}`}
-            style={styles.tile}
+            style={[styles.tile, hasLongValues && styles.wideTile]}
           >
             <DetailText size="caption">{label}</DetailText>
             <ThemedText isFigure size="small" weight="semiBold">
@@ -47,10 +54,11 @@ export function StatisticGrid({
 }
 
 const useStyles = createThemedStyles(colors => ({
+  wideTile: { flexBasis: '45%' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     flexGrow: 1,
-    minWidth: '31%',
+    flexBasis: '31%',
     paddingHorizontal: spacing.sm,
     paddingVertical: 6,
     borderRadius: radii.sm,

@@ -31,11 +31,7 @@ export function StepResultRow({
           ? t('results.outlierCount', { count: outlierCount })
           : undefined
       }
-      note={
-        skippedCount > 0
-          ? describeFrequency(stepAnalysis, unit, localizer)
-          : undefined
-      }
+      note={describeFrequency(stepAnalysis, unit, localizer)}
       bar={
         distribution &&
         valueMs !== null && (

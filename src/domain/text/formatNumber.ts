@@ -37,8 +37,11 @@ export function formatPlainNumber(
   language: Language,
   maxDecimals: number,
 ): string {
-  return String(Number(value.toFixed(maxDecimals))).replace(
-    '.',
-    DECIMAL_MARKS[language],
-  );
+  const [integerDigits, paddedDecimals = ''] = removeBinaryError(value)
+    .toFixed(maxDecimals)
+    .split('.');
+  const decimals = paddedDecimals.replace(/0+$/, '');
+  return decimals === ''
+    ? integerDigits
+    : integerDigits + DECIMAL_MARKS[language] + decimals;
 }

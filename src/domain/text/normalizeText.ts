@@ -6,8 +6,8 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 /** Returns one trimmed line in NFC, with single spaces and no invisible characters. */
 export function normalizeText(text: string): string {
   return text
-    .normalize('NFC')
     .replace(INVISIBLE_CHARACTERS, '')
+    .normalize('NFC')
     .replace(WHITESPACE_AND_CONTROLS, ' ')
     .trim();
 }

@@ -10,7 +10,7 @@ const PROGRESS_INTERVAL_MS = 100;
 
 /**
  * Android shows the first frame at or after the seek target, and iOS the last
- * at or before it. Both truncate the target to whole milliseconds.
+ * at or before it. Both take the target in whole milliseconds.
  */
 function getSeekTargetMs(frameMs: number): number {
   return (

@@ -710,6 +710,8 @@ export const de: typeof en = {
       notBackup: 'Diese Datei ist keine Taktmark-Sicherung.',
       truncated:
         'Die Datei ist abgeschnitten. Kopieren oder laden Sie sie erneut.',
+      notUtf8:
+        'Diese Datei ist keine Taktmark-Sicherung oder wurde in einer anderen Kodierung als UTF-8 neu gespeichert.',
     },
     readFailed: 'Die Datei ließ sich nicht lesen.',
     reading: 'Sicherung wird geprüft',

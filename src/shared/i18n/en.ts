@@ -688,6 +688,8 @@ export const en = {
         'The backup is from a newer version of Taktmark. Update the app first.',
       notBackup: 'This file is not a Taktmark backup.',
       truncated: 'The file is cut off. Copy or download it again.',
+      notUtf8:
+        'This file is not a Taktmark backup, or it was saved again in an encoding other than UTF-8.',
     },
     readFailed: 'The file could not be read.',
     reading: 'Checking the backup',

@@ -11,6 +11,7 @@ export type BackupProblem =
         | 'truncated'
         | 'damaged'
         | 'invalidJson'
+        | 'notUtf8'
         | 'notBackup'
         | 'newerVersion';
     }

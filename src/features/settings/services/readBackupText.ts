@@ -1,6 +1,5 @@
-import { Buffer } from 'buffer/';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { createGunzip } from 'react-zlib-js';
-import { StringDecoder } from 'string_decoder/';
 import { reportProgress, type TaskOptions } from '../../../platform/scheduler';
 import type { Files } from '../../../platform/types';
 import { BackupError, checkBackupSize } from './backupFormat';
@@ -9,17 +8,18 @@ import { createChunkWriter, type ChunkWriter } from './chunkWriter';
 const GZIP_SIGNATURE = [0x1f, 0x8b];
 const READ_CHUNK_BYTES = 32 * 1024;
 
+function rethrowAsBackupError(error: Error & { code?: string }): never {
+  throw error instanceof BackupError
+    ? error
+    : new BackupError({
+        kind: error.code === 'Z_BUF_ERROR' ? 'truncated' : 'damaged',
+      });
+}
+
 function createGunzipWriter(
   onOutput: (chunk: Uint8Array) => void,
 ): ChunkWriter {
   const writer = createChunkWriter(createGunzip(), onOutput);
-  function rethrowAsBackupError(error: Error & { code?: string }): never {
-    throw error instanceof BackupError
-      ? error
-      : new BackupError({
-          kind: error.code === 'Z_BUF_ERROR' ? 'truncated' : 'damaged',
-        });
-  }
   return {
     writeChunk: chunk => writer.writeChunk(chunk).catch(rethrowAsBackupError),
     endStream: () => writer.endStream().catch(rethrowAsBackupError),
@@ -30,29 +30,32 @@ function createGunzipWriter(
 export async function readBackupText(
   files: Files,
   path: string,
-  options: TaskOptions = {},
+  options: TaskOptions,
 ): Promise<string> {
   const fileByteCount = await files.getByteCount(path);
   if (fileByteCount === 0) {
-    throw new BackupError({ kind: 'empty' });
+    return '';
   }
-  const decoder = new StringDecoder('utf8');
+  checkBackupSize(fileByteCount);
+  const signature = await files.readBytes(path, 0, GZIP_SIGNATURE.length);
+  const isPacked = GZIP_SIGNATURE.every(
+    (byte, index) => signature[index] === byte,
+  );
+  const decoder = new TextDecoder('utf-8', { fatal: true });
   const textParts: string[] = [];
   let unpackedByteCount = 0;
 
   function appendText(chunk: Uint8Array): void {
     unpackedByteCount += chunk.length;
     checkBackupSize(unpackedByteCount);
-    textParts.push(decoder.write(Buffer.from(chunk)));
+    try {
+      textParts.push(decoder.decode(chunk, { stream: true }));
+    } catch {
+      throw new BackupError({ kind: isPacked ? 'damaged' : 'notUtf8' });
+    }
   }
 
-  const signature = await files.readBytes(path, 0, GZIP_SIGNATURE.length);
-  const gunzip = GZIP_SIGNATURE.every(
-    (byte, index) => signature[index] === byte,
-  )
-    ? createGunzipWriter(appendText)
-    : null;
-  checkBackupSize(fileByteCount);
+  const gunzip = isPacked ? createGunzipWriter(appendText) : null;
   for (
     let position = 0;
     position < fileByteCount;
@@ -63,14 +66,9 @@ export async function readBackupText(
       position,
       Math.min(READ_CHUNK_BYTES, fileByteCount - position),
     );
-    if (gunzip) {
-      await gunzip.writeChunk(chunk);
-    } else {
-      appendText(chunk);
-    }
+    await (gunzip ? gunzip.writeChunk(chunk) : appendText(chunk));
     reportProgress(options, position / fileByteCount);
   }
   await gunzip?.endStream();
-  // trim() also removes a byte order mark.
-  return (textParts.join('') + decoder.end()).trim();
+  return textParts.join('');
 }

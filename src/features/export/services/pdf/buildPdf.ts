@@ -8,9 +8,9 @@ import type {
 } from '../../types/report';
 import {
   APP_NAME,
-  drawContents,
+  drawContentsEntry,
   drawCover,
-  linkContentsEntry,
+  reserveContents,
 } from './drawFrontMatter';
 import { drawLineChapter } from './drawLineChapter';
 import { drawProposalChapter } from './drawProposalChapter';
@@ -75,14 +75,14 @@ function listChapters(flow: PageFlow, report: LineReport): Chapter[] {
 function* drawLineReport(flow: PageFlow, report: LineReport): Task<void> {
   const chapters = listChapters(flow, report);
   drawCover(flow, report);
-  const entries = drawContents(
+  const entries = reserveContents(
     flow,
     chapters.map(chapter => chapter.title),
   );
 
   function* drawChapter({ title, task }: Chapter, index: number): Task<void> {
     flow.startPage();
-    linkContentsEntry(flow, entries[index], flow.getPageNumber());
+    drawContentsEntry(flow, entries[index]);
     flow.addParagraph(`${index + 1}  ${title}`, TEXT_STYLES.chapter);
     yield* task;
   }

@@ -13,10 +13,15 @@ const COVER_PANEL_HEIGHT = 520;
 const COVER_BARS_HEIGHT = 130;
 const CONTENTS_STYLE = { size: 10.5 } as const;
 
-/** Where an entry of the contents stands. */
-export interface ContentsEntry {
+const CONTENTS_LINE_HEIGHT = 14;
+
+interface ContentsEntry {
+  chapterNumber: number;
+  lines: string[];
+  /** The page on which the entry itself stands. */
   pageNumber: number;
   y: number;
+  height: number;
 }
 
 /** Draws the line's station times as a silhouette at the foot of the cover panel. */
@@ -95,8 +100,8 @@ export function drawCover(flow: PageFlow, report: LineReport): void {
   ]);
 }
 
-/** Draws the titles of the contents. `linkContentsEntry` adds each page number once it is known. */
-export function drawContents(
+/** Reserves a place for each title. `drawContentsEntry` fills it once the page number is known. */
+export function reserveContents(
   flow: PageFlow,
   titles: string[],
 ): ContentsEntry[] {
@@ -106,36 +111,49 @@ export function drawContents(
     TEXT_STYLES.chapter,
   );
   return titles.map((title, index) => {
-    flow.y += 6;
-    flow.reserveHeight(50);
-    const entry = { pageNumber: flow.getPageNumber(), y: flow.y + 7.5 };
-    flow.canvas.drawText(String(index + 1), PAGE.left, entry.y, {
-      ...CONTENTS_STYLE,
-      weight: 'semiBold',
-      color: lightColors.accent,
-    });
-    flow.addParagraph(
+    const lines = flow.canvas.wrapText(
       title,
-      CONTENTS_STYLE,
-      PAGE.left + 28,
       CONTENT_WIDTH - 70,
+      CONTENTS_STYLE,
     );
-    flow.canvas.drawRule(PAGE.left, flow.y, CONTENT_WIDTH);
-    return entry;
+    const height = (lines.length + 1) * CONTENTS_LINE_HEIGHT;
+    flow.reserveHeight(height);
+    flow.y += height;
+    return {
+      chapterNumber: index + 1,
+      lines,
+      pageNumber: flow.getPageNumber(),
+      y: flow.y - height,
+      height,
+    };
   });
 }
 
-export function linkContentsEntry(
-  { canvas }: PageFlow,
-  entry: ContentsEntry,
-  pageNumber: number,
-): void {
+/** Draws `entry` with a link to the current page. */
+export function drawContentsEntry(flow: PageFlow, entry: ContentsEntry): void {
+  const { canvas } = flow;
+  const pageNumber = flow.getPageNumber();
+  const textY = entry.y + CONTENTS_LINE_HEIGHT;
   canvas.document.setPage(entry.pageNumber);
-  canvas.drawText(String(pageNumber), PAGE.right, entry.y, {
+  canvas.drawText(String(entry.chapterNumber), PAGE.left, textY, {
+    ...CONTENTS_STYLE,
+    weight: 'semiBold',
+    color: lightColors.accent,
+  });
+  entry.lines.forEach((line, index) =>
+    canvas.drawText(
+      line,
+      PAGE.left + 28,
+      textY + index * CONTENTS_LINE_HEIGHT,
+      CONTENTS_STYLE,
+    ),
+  );
+  canvas.drawText(String(pageNumber), PAGE.right, textY, {
     ...CONTENTS_STYLE,
     align: 'right',
   });
-  canvas.document.link(PAGE.left, entry.y - 10, CONTENT_WIDTH, 20, {
+  canvas.drawRule(PAGE.left, entry.y + entry.height, CONTENT_WIDTH);
+  canvas.document.link(PAGE.left, entry.y, CONTENT_WIDTH, entry.height, {
     pageNumber,
   });
   canvas.document.setPage(pageNumber);

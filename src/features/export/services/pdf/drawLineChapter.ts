@@ -67,7 +67,7 @@ function buildStationRow(
 
 function* drawStationTable(flow: PageFlow, analysis: LineAnalysis): Task<void> {
   const { t } = flow.context.localizer;
-  addTimeHeading(flow, t('report.stations'));
+  addTimeHeading(flow, t('report.stations'), 150);
   yield* drawTable(
     flow,
     [
@@ -129,17 +129,17 @@ export function* drawLineChapter(
   flow.addParagraph(t('line.figureLimits'), TEXT_STYLES.note);
   yield* runInSequence([
     drawStationChart(flow, analysis),
-    drawStationTable(flow, analysis),
-    drawStopTable(flow, analysis),
-    drawValueList(
-      flow,
-      t('line.overTakt'),
-      listOverloads(analysis, unit, localizer),
-    ),
     drawValueList(
       flow,
       t('line.planning'),
       listPlanningFigures(analysis, unit, localizer),
     ),
+    drawValueList(
+      flow,
+      t('line.overTakt'),
+      listOverloads(analysis, unit, localizer),
+    ),
+    drawStationTable(flow, analysis),
+    drawStopTable(flow, analysis),
   ]);
 }

@@ -15,14 +15,21 @@ import type { SheetBuilder } from './SheetBuilder';
 export const NO_VALUE_LITERAL = `"${NO_VALUE}"`;
 export const ONE_DECIMAL = '0.0';
 
-/** Converts to the sheet's time unit. A spreadsheet keeps mm:ss values as fractions of a day. */
-export function toSheetTime(durationMs: number, unit: TimeUnit): number {
-  return durationMs / (unit === 'mmss' ? MS_PER_DAY : MS_PER_UNIT[unit]);
+/** A spreadsheet keeps mm:ss values as fractions of a day. */
+function getSheetUnitMs(unit: TimeUnit): number {
+  return unit === 'mmss' ? MS_PER_DAY : MS_PER_UNIT[unit];
 }
 
-/** Returns `durationMs` as a number literal for a formula. */
+function toSheetTime(durationMs: number, unit: TimeUnit): number {
+  return durationMs / getSheetUnitMs(unit);
+}
+
+/** Returns `durationMs` as an exact constant for a formula. */
 export function toTimeLiteral(durationMs: number, unit: TimeUnit): string {
-  return String(toSheetTime(durationMs, unit)).toUpperCase();
+  const value = toSheetTime(durationMs, unit);
+  return Number.isInteger(value)
+    ? String(value)
+    : `(${durationMs}/${getSheetUnitMs(unit)})`;
 }
 
 export function createNumberCell(value: number, format?: string): CellObject {

@@ -20,7 +20,7 @@ export function StepResultRow({
 }: StepResultRowProps): ReactElement {
   const localizer = useLocalizer();
   const { t, formatTime } = localizer;
-  const { step, valueMs, distribution, skippedCount } = stepAnalysis;
+  const { step, valueMs, distribution } = stepAnalysis;
   const outlierCount = distribution?.outliers.length ?? 0;
   return (
     <ExpandableRow

@@ -107,6 +107,7 @@ module.exports = {
     'ios/',
     'vendor/',
   ],
+  settings: { 'import/ignore': ['node_modules'] },
   rules: { curly: 'error' },
   overrides: [
     {

@@ -1,7 +1,5 @@
-import { Buffer } from 'buffer/';
 import { systemClock } from '../src/platform/clock';
-import type { Platform } from '../src/platform/types';
-import { fontFamilies } from '../src/shared/theme/tokens';
+import type { FontLoader, Platform } from '../src/platform/types';
 import {
   browserFilePicker,
   browserFiles,
@@ -11,16 +9,7 @@ import { browserStore } from './fakes/browserStore';
 import { fakeFrameIndex, fakeVideoPicker } from './fakes/fakeVideo';
 import { FakeVideoPlayer } from './fakes/FakeVideoPlayer';
 
-async function readFontBase64(postScriptName: string): Promise<string> {
-  const response = await fetch(`/preview/fonts/${postScriptName}.ttf`);
-  return Buffer.from(await response.arrayBuffer()).toString('base64');
-}
-
-export function createPreviewPlatform(): Platform {
-  // A phone has its fonts in the app bundle, so the preview loads them at launch and then needs no network.
-  const fonts = Object.fromEntries(
-    Object.values(fontFamilies).map(name => [name, readFontBase64(name)]),
-  );
+export function createPreviewPlatform(fontLoader: FontLoader): Platform {
   return {
     store: browserStore,
     clock: systemClock,
@@ -30,7 +19,7 @@ export function createPreviewPlatform(): Platform {
     videoPicker: fakeVideoPicker,
     VideoPlayer: FakeVideoPlayer,
     frameIndex: fakeFrameIndex,
-    fontLoader: { readFontBase64: postScriptName => fonts[postScriptName] },
+    fontLoader,
     haptics: { playPulse: () => undefined },
     keepAwake: { setActive: () => undefined },
     locale: {

@@ -1,8 +1,12 @@
+/** react-native-web gives a scroll view a transform, and hides its overflow while scrolling is off. */
 function isInsideLockedScroller(element: Element | null): boolean {
+  if (!element) {
+    return false;
+  }
+  const { overflowY, transform } = getComputedStyle(element);
   return (
-    element !== null &&
-    (getComputedStyle(element).touchAction === 'none' ||
-      isInsideLockedScroller(element.parentElement))
+    (overflowY === 'hidden' && transform !== 'none') ||
+    isInsideLockedScroller(element.parentElement)
   );
 }
 

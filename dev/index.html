@@ -9,22 +9,6 @@
     <title>Taktmark</title>
     <link rel="icon" href="data:," />
     <style>
-      @font-face {
-        font-family: Inter-Regular;
-        src: url(/preview/fonts/Inter-Regular.ttf);
-      }
-      @font-face {
-        font-family: Inter-SemiBold;
-        src: url(/preview/fonts/Inter-SemiBold.ttf);
-      }
-      @font-face {
-        font-family: Inter-ExtraBold;
-        src: url(/preview/fonts/Inter-ExtraBold.ttf);
-      }
-      @font-face {
-        font-family: Feather;
-        src: url(/preview/fonts/Feather.ttf);
-      }
       * {
         scrollbar-width: none;
       }

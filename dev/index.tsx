@@ -1,17 +1,17 @@
-import type { ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { App } from '../src/app/App';
 import { createPreviewPlatform } from './createPreviewPlatform';
 import { emulateNativeTouch } from './emulateNativeTouch';
+import { loadFonts } from './loadFonts';
 
-const platform = createPreviewPlatform();
-
-function PreviewRoot(): ReactElement {
-  return <App platform={platform} />;
+async function startPreview(): Promise<void> {
+  const platform = createPreviewPlatform(await loadFonts());
+  emulateNativeTouch();
+  AppRegistry.registerComponent('Taktmark', () => App);
+  AppRegistry.runApplication('Taktmark', {
+    rootTag: document.getElementById('root'),
+    initialProps: { platform },
+  });
 }
 
-emulateNativeTouch();
-AppRegistry.registerComponent('Taktmark', () => PreviewRoot);
-AppRegistry.runApplication('Taktmark', {
-  rootTag: document.getElementById('root'),
-});
+startPreview();

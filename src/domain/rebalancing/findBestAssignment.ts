@@ -81,21 +81,59 @@ function splitIntoSegments(
     .map(group => buildSegment(group, lockedKeys));
 }
 
-function findMinCycleMs({ stations, items }: Segment): number {
-  const ranges = stations.map((station): PartitionRange => ({
-    ...station,
-    getRank: previousCycleMs => previousCycleMs,
-    getCost: (previousCycleMs, startIndex, endIndex) =>
-      Math.max(previousCycleMs, station.getEffectiveMs(startIndex, endIndex)),
-  }));
+/** Narrows the end indexes to those that a partition within `cycleMs` can have, which speeds up the search. */
+function narrowStations(
+  { stations, items }: Segment,
+  cycleMs: number,
+): SegmentStation[] {
+  const narrowedStations = stations.map(station => ({ ...station }));
+  const maxMs = cycleMs + ROUNDING_TOLERANCE_MS;
+  let endIndex = 0;
+  for (const station of narrowedStations) {
+    const latestStartIndex = endIndex;
+    while (
+      endIndex < station.maxEndIndex &&
+      station.getEffectiveMs(latestStartIndex, endIndex + 1) <= maxMs
+    ) {
+      endIndex += 1;
+    }
+    station.maxEndIndex = endIndex;
+  }
+  let startIndex = items.length;
+  for (const station of [...narrowedStations].reverse()) {
+    startIndex = Math.max(startIndex, station.minEndIndex);
+    station.minEndIndex = startIndex;
+    while (
+      startIndex > 0 &&
+      station.getEffectiveMs(startIndex - 1, station.minEndIndex) <= maxMs
+    ) {
+      startIndex -= 1;
+    }
+  }
+  return narrowedStations;
+}
+
+/** `reachableCycleMs` is a cycle time that some partition of `segment` meets. */
+function findMinCycleMs(segment: Segment, reachableCycleMs: number): number {
+  const { items } = segment;
+  const ranges = narrowStations(segment, reachableCycleMs).map(
+    (station): PartitionRange => ({
+      ...station,
+      getRank: previousCycleMs => previousCycleMs,
+      getCost: (previousCycleMs, startIndex, endIndex) =>
+        Math.max(previousCycleMs, station.getEffectiveMs(startIndex, endIndex)),
+    }),
+  );
   return solvePartition(ranges, items.length).cost;
 }
 
 /** Returns the fewest [item key, station id] moves that keep each station within `cycleMs`. */
 function findFewestMoves(
-  { stations, items }: Segment,
+  segment: Segment,
   cycleMs: number,
 ): [string, string][] {
+  const { items } = segment;
+  const stations = narrowStations(segment, cycleMs);
   const ranges = stations.map((station): PartitionRange => {
     const cumulativeMoves = cumsum([
       0,
@@ -144,9 +182,12 @@ export function findBestAssignment(
   const fixedElements = initialElements.filter(
     element => element.kind !== 'process' || !canExchangeSteps(element),
   );
+  const initialCycleMs = Math.max(
+    ...initialElements.map(calculatePartIntervalMs),
+  );
   const cycleMs = Math.max(
     ...fixedElements.map(calculatePartIntervalMs),
-    ...segments.map(findMinCycleMs),
+    ...segments.map(segment => findMinCycleMs(segment, initialCycleMs)),
   );
   return {
     moves: Object.fromEntries(

@@ -39,24 +39,27 @@ function movePart(
   periodMs: number,
 ): number {
   let source = elements[0];
+  let sourceSlot = source.nextSlot;
   let finishMs = source.acceptPart(entryMs);
   for (let index = 1; index < elements.length; index += 1) {
     const target = elements[index];
+    const targetSlot = target.nextSlot;
+    const freeAtMs = targetSlot.exitMs;
     // A conditional is measurably faster than Math.max in an interpreter.
-    let transferMs = finishMs > target.freeAtMs ? finishMs : target.freeAtMs;
+    let transferMs = finishMs > freeAtMs ? finishMs : freeAtMs;
     if (source.hasDowntime || target.hasDowntime) {
       transferMs = findTransferMs(source, target, transferMs);
     }
-    source.releasePart(transferMs);
+    sourceSlot.exitMs = transferMs;
     if (transferMs > periodMs) {
       return transferMs;
     }
     finishMs = target.acceptPart(transferMs);
     source = target;
+    sourceSlot = targetSlot;
   }
-  const exitMs = source.failureClock.skipDowntime(finishMs);
-  source.releasePart(exitMs);
-  return exitMs;
+  sourceSlot.exitMs = source.failureClock.skipDowntime(finishMs);
+  return sourceSlot.exitMs;
 }
 
 /**
@@ -71,7 +74,9 @@ export function* runEngine(model: LineModel): Task<EngineResult> {
   const intervalCounts = new Array<number>(OUTPUT_INTERVAL_COUNT + 1).fill(0);
 
   for (let partNumber = 1; ; partNumber += 1) {
-    const entryMs = firstElement.entryClock.skipDowntime(firstElement.freeAtMs);
+    const entryMs = firstElement.entryClock.skipDowntime(
+      firstElement.nextSlot.exitMs,
+    );
     if (entryMs > periodMs) {
       break;
     }

@@ -1,5 +1,4 @@
 import { sum } from 'd3-array';
-import { getPendingSteps } from '../study/study';
 import type { Cycle, Step, Study } from '../study/types';
 import {
   calculateAccuracy,
@@ -17,7 +16,9 @@ export function calculateCycleTotalMs(
     !cycle.deleted &&
     cycle.times.length > 0 &&
     cycle.times.every(time => !time.deleted) &&
-    getPendingSteps(steps, cycle).length === 0;
+    new Set(cycle.times.map(time => time.stepId)).size +
+      (cycle.skippedStepIds?.length ?? 0) >=
+      steps.length;
   return isCounted ? sum(cycle.times, time => time.durationMs) : null;
 }
 

@@ -2,7 +2,7 @@ import { useMemo, useRef, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { Circle, Line, Path, Rect, Svg } from 'react-native-svg';
 import { clampNumber } from '../../../domain/arithmetic';
-import type { Study } from '../../../domain/study/types';
+import type { Study, TimeEntry } from '../../../domain/study/types';
 import { MS_PER_SECOND } from '../../../domain/time/units';
 import { useContentWidth } from '../../../shared/hooks/useScreenMetrics';
 import { useLocalizer } from '../../../shared/i18n/LanguageContext';
@@ -49,7 +49,7 @@ export function ScrubBar({
   const knobX = KNOB_RADIUS + frameMs * scale;
 
   const markedPaths = useMemo(() => {
-    const getTimes = (parity: number) =>
+    const getTimes = (parity: number): TimeEntry[] =>
       cycles
         .filter(cycle => cycle.index % 2 === parity)
         .flatMap(cycle => cycle.times);

@@ -67,7 +67,7 @@ export class PageFlow {
   }
 
   /** Keeps the heading on one page with the `contentHeight` that follows it. */
-  addHeading(title: string, contentHeight: number = 60): void {
+  addHeading(title: string, contentHeight: number = 80): void {
     this.y += 12;
     this.reserveHeight(20 + contentHeight);
     this.addParagraph(title, TEXT_STYLES.heading);

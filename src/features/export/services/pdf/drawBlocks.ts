@@ -14,7 +14,6 @@ import {
 const CARD_HEIGHT = 50;
 const CARD_GAP = 8;
 const CARD_PADDING = 10;
-const DETAIL_LABEL_WIDTH = 96;
 
 export function drawKeyFigures(flow: PageFlow, figures: KeyFigure[]): void {
   const { canvas } = flow;
@@ -52,6 +51,9 @@ export function drawKeyFigures(flow: PageFlow, figures: KeyFigure[]): void {
 
 export function drawDetails(flow: PageFlow, details: LabeledValue[]): void {
   const { body } = TEXT_STYLES;
+  const labelWidth = Math.max(
+    ...details.map(({ label }) => flow.canvas.measureText(label, body)),
+  );
   for (const { label, value } of details) {
     flow.reserveHeight(body.size * LINE_SPACING);
     flow.canvas.drawText(
@@ -60,7 +62,7 @@ export function drawDetails(flow: PageFlow, details: LabeledValue[]): void {
       flow.y + (body.size * LINE_SPACING) / 2,
       { ...body, color: lightColors.textSecondary },
     );
-    flow.addParagraph(value, body, PAGE.left + DETAIL_LABEL_WIDTH);
+    flow.addParagraph(value, body, PAGE.left + labelWidth + 16);
     flow.y -= 3;
   }
   flow.y += 6;

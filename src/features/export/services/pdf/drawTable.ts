@@ -8,6 +8,8 @@ import { CONTENT_WIDTH, PAGE, type PageFlow } from './PageFlow';
 import type { TextStyle } from './PdfCanvas';
 
 const FONT_SIZE = 8;
+const HEADER_FONT_SIZE = 7;
+const MIN_FIRST_PAGE_ROW_COUNT = 3;
 const LINE_HEIGHT = 10.5;
 const PADDING_X = 4;
 const PADDING_Y = 2.5;
@@ -59,8 +61,9 @@ function layoutRow(
   { canvas }: PageFlow,
   columns: PlacedColumn[],
   row: TableCell[],
-  size: number,
+  isHeader: boolean,
 ): RowLayout {
+  const size = isHeader ? HEADER_FONT_SIZE : FONT_SIZE;
   let lineCount = 1;
   const cells = row.map((value, index) => {
     const cell = typeof value === 'string' ? { text: value } : value;
@@ -70,11 +73,16 @@ function layoutRow(
       color: cell.color,
       align: columns[index].isNumeric ? 'right' : 'left',
     };
-    const lines = canvas.wrapText(
-      cell.text,
-      columns[index].width - 2 * PADDING_X,
-      style,
-    );
+    const textWidth = columns[index].width - 2 * PADDING_X;
+    // A number that is too wide is set smaller, since a wrapped one would be misread.
+    if (columns[index].isNumeric && !isHeader) {
+      style.size *= Math.min(
+        1,
+        textWidth / canvas.measureText(cell.text, style),
+      );
+      return { cell, style, lines: [cell.text] };
+    }
+    const lines = canvas.wrapText(cell.text, textWidth, style);
     lineCount = Math.max(lineCount, lines.length);
     return { cell, style, lines };
   });
@@ -128,15 +136,18 @@ export function* drawTable(
     color: lightColors.accent,
     fill: lightColors.accentSoft,
   }));
-  const header = columns.some(column => column.title !== '')
-    ? layoutRow(flow, placedColumns, headerCells, FONT_SIZE - 1)
-    : null;
+  const header = layoutRow(flow, placedColumns, headerCells, true);
+  flow.reserveHeight(
+    header.height +
+      Math.min(rows.length, MIN_FIRST_PAGE_ROW_COUNT) *
+        (LINE_HEIGHT + 2 * PADDING_Y),
+  );
   for (const [index, row] of rows.entries()) {
-    const rowLayout = layoutRow(flow, placedColumns, row, FONT_SIZE);
+    const rowLayout = layoutRow(flow, placedColumns, row, false);
     const isNewPage = flow.reserveHeight(
-      rowLayout.height + (index === 0 ? (header?.height ?? 0) : 0),
+      rowLayout.height + (index === 0 ? header.height : 0),
     );
-    if (header && (isNewPage || index === 0)) {
+    if (isNewPage || index === 0) {
       drawRow(flow, placedColumns, header);
     }
     drawRow(flow, placedColumns, rowLayout);
@@ -189,13 +200,10 @@ export function* drawValueList(
   values: LabeledValue[],
 ): Task<void> {
   if (values.length > 0) {
-    flow.addHeading(
-      title,
-      Math.min(values.length, 8) * (LINE_HEIGHT + 2 * PADDING_Y),
-    );
+    flow.y += 12;
     yield* drawTable(
       flow,
-      [{ title: '' }, { title: '', width: 110, isNumeric: true }],
+      [{ title }, { title: '', width: 110, isNumeric: true }],
       values.map(({ label, value, isTotal }) =>
         isTotal ? toTotalRow([label, value]) : [label, value],
       ),

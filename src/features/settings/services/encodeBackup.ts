@@ -14,7 +14,9 @@ import { createChunkWriter } from './chunkWriter';
 
 /** Higher levels take several times as long in an interpreter, for a file that is little smaller. */
 const GZIP_LEVEL = 1;
-const MIN_CHUNK_LENGTH = 64 * 1024;
+const MIN_CHUNK_LENGTH = 32 * 1024;
+/** Each chunk is compressed in one piece on the JavaScript thread. */
+const MAX_CHUNK_BYTES = 64 * 1024;
 
 /** An unreadable row can leave references to a missing document, which a restore would refuse. */
 function listDocuments({
@@ -76,17 +78,12 @@ export async function encodeBackup(
   );
   let byteCount = 0;
   for (const [text, progress] of serializeBackup(data, createdAt)) {
-    const bytes = new TextEncoder().encode(text);
+    // The stream would copy a plain Uint8Array byte by byte.
+    const bytes = Buffer.from(new TextEncoder().encode(text).buffer);
     byteCount += bytes.length;
     checkBackupSize(byteCount);
-    for (
-      let offset = 0;
-      offset < bytes.length;
-      offset += 2 * MIN_CHUNK_LENGTH
-    ) {
-      await gzip.writeChunk(
-        bytes.subarray(offset, offset + 2 * MIN_CHUNK_LENGTH),
-      );
+    for (let offset = 0; offset < bytes.length; offset += MAX_CHUNK_BYTES) {
+      await gzip.writeChunk(bytes.slice(offset, offset + MAX_CHUNK_BYTES));
     }
     reportProgress(options, progress);
   }

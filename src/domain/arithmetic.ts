@@ -7,6 +7,11 @@ export function removeBinaryError(value: number): number {
   return Number(value.toPrecision(14));
 }
 
+export function roundHalfUp(value: number, decimalCount: number): number {
+  const factor = 10 ** decimalCount;
+  return Math.round(removeBinaryError(value * factor)) / factor;
+}
+
 /** Returns ⌈`dividend` / `divisor`⌉. Binary error does not raise an exact quotient. */
 export function divideRoundingUp(dividend: number, divisor: number): number {
   return Math.ceil(removeBinaryError(dividend / divisor));

@@ -1,7 +1,7 @@
 import type { Task } from '../domain/task';
 
-/** The time after which long work lets the screen draw and take touches. */
-const TIME_SLICE_MS = 16;
+/** The time after which long work lets the screen draw and take touches. It is under one frame, since Android fires timers once a frame. */
+const TIME_SLICE_MS = 12;
 
 export interface TaskOptions {
   onProgress?(progress: number): void;

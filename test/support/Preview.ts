@@ -10,9 +10,10 @@ import { createLabelPattern } from './labelPattern';
 const BOUNCE_WAIT_MS = 300;
 
 /** Drives the browser preview by touch. */
-export class Preview {
+class Preview {
   readonly page: Page;
   private session;
+  private readonly touchPoints = [];
 
   constructor(page: Page) {
     this.page = page;
@@ -102,15 +103,22 @@ export class Preview {
     await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
 
+  /** Puts a further finger on `target`. */
   async touchDown(target: Locator) {
     const { x, y, width, height } = await target.boundingBox();
-    const point = { x: x + width / 2, y: y + height / 2 };
-    await this.sendTouch('touchStart', [point]);
+    const point = {
+      id: this.touchPoints.length,
+      x: x + width / 2,
+      y: y + height / 2,
+    };
+    this.touchPoints.push(point);
+    await this.sendTouch('touchStart', this.touchPoints);
     return point;
   }
 
+  /** Lifts the finger that landed last. */
   touchUp() {
-    return this.sendTouch('touchEnd', []);
+    return this.sendTouch('touchEnd', [this.touchPoints.pop()]);
   }
 
   async drag(target: Locator, { deltaX = 0, deltaY = 0, holdMs = 0 }) {

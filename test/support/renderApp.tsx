@@ -103,16 +103,20 @@ export function typeText(label, text) {
   return act(async () => fireEvent.changeText(input, text));
 }
 
-export function fireTouchEvent(element, eventName, nativeEvent = {}) {
-  return act(async () =>
-    fireEvent(element, eventName, {
-      nativeEvent: {
-        timestamp: platform.clock.monotonicMs,
-        pageY: 500,
-        ...nativeEvent,
-      },
-    }),
-  );
+export function fireTouchEvent(element, eventName, touchFields = {}) {
+  const changedTouch = {
+    identifier: 0,
+    timestamp: platform.clock.monotonicMs,
+    pageX: 200,
+    pageY: 500,
+    ...touchFields,
+  };
+  const nativeEvent = {
+    ...changedTouch,
+    touches: [changedTouch],
+    changedTouches: [changedTouch],
+  };
+  return act(async () => fireEvent(element, eventName, { nativeEvent }));
 }
 
 /** Lets `afterMs` pass, and then taps a button that acts when the finger lands. */

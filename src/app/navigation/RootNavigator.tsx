@@ -57,6 +57,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          // A back swipe from anywhere on the screen would compete with the charts and the cycles table.
+          fullScreenGestureEnabled: false,
           animation: isMotionReduced ? 'none' : 'slide_from_right',
         }}
       >

@@ -183,6 +183,17 @@ export function undoBoundary(
   return applyOperation(session, event, restoreUndoPoint, { undoPoint: null });
 }
 
+/** Removes the last boundary only if it was set at `event.atMs`, to within rounding. */
+export function revokeBoundary(
+  session: RecordingSession,
+  event: TimingEvent,
+): RecordingSession {
+  const { undoPoint } = session.recording;
+  return undoPoint && Math.abs(undoPoint.atMs - event.atMs) <= 1
+    ? undoBoundary(session, event)
+    : session;
+}
+
 /** Removes everything that this recording has stored. */
 export function resetRecording(
   session: RecordingSession,

@@ -87,7 +87,7 @@ export function storeTime(
 }
 
 /** Starts the first step of a new cycle, or a lap. */
-export function startCycle(timing: Timing, event: TimingEvent): Timing {
+function startCycle(timing: Timing, event: TimingEvent): Timing {
   const { study, runningStep } = timing;
   if (runningStep || findCycleLimit(study)) {
     return timing;

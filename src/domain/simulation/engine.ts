@@ -7,7 +7,7 @@ import { OUTPUT_INTERVAL_COUNT, type StateTimes } from './types';
 /** The number of part transfers between two progress reports. */
 const TRANSFERS_PER_YIELD = 1_000;
 
-export interface EngineResult {
+interface EngineResult {
   partsProduced: number;
   output: number[];
   /** One entry for each process station, in line order. */

@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 import { MACHINE_STATES, type MachineState, type StationResult } from './types';
 
-export interface StateShare {
+interface StateShare {
   state: MachineState;
   percent: number;
   /** The mean time of one machine in this state. */

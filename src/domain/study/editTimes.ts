@@ -2,7 +2,7 @@ import { updateById } from '../collections';
 import { getPendingSteps } from './study';
 import type { Cycle, Study, TimeEntry } from './types';
 
-export interface TimeReference {
+interface TimeReference {
   cycleId: string;
   timeId: string;
 }

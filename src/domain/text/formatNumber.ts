@@ -1,4 +1,4 @@
-import { removeBinaryError } from '../arithmetic';
+import { roundHalfUp } from '../arithmetic';
 import { DECIMAL_MARKS, LOCALES, type Language } from './language';
 
 const numberFormats = new Map<string, Intl.NumberFormat>();
@@ -26,8 +26,9 @@ export function formatNumber(
   minDecimals: number,
   maxDecimals: number = minDecimals,
 ): string {
+  // Intl rounds half to even on iOS.
   return getNumberFormat(language, minDecimals, maxDecimals).format(
-    removeBinaryError(value),
+    roundHalfUp(value, maxDecimals),
   );
 }
 
@@ -37,7 +38,7 @@ export function formatPlainNumber(
   language: Language,
   maxDecimals: number,
 ): string {
-  const [integerDigits, paddedDecimals = ''] = removeBinaryError(value)
+  const [integerDigits, paddedDecimals = ''] = roundHalfUp(value, maxDecimals)
     .toFixed(maxDecimals)
     .split('.');
   const decimals = paddedDecimals.replace(/0+$/, '');

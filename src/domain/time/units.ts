@@ -1,4 +1,4 @@
-import { removeBinaryError } from '../arithmetic';
+import { roundHalfUp } from '../arithmetic';
 
 export const TIME_UNITS = ['s', 'hm', 'mmss', 'tmu'] as const;
 
@@ -40,5 +40,5 @@ export const UNIT_LABELS: Record<InputUnit, string> = {
 
 /** Rounds half up to whole milliseconds. */
 export function roundMs(durationMs: number): number {
-  return Math.round(removeBinaryError(durationMs));
+  return roundHalfUp(durationMs, 0);
 }

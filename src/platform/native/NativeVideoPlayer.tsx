@@ -29,6 +29,11 @@ export function NativeVideoPlayer({
   onError,
 }: VideoPlayerProps): ReactElement {
   const videoRef = useRef<VideoRef>(null);
+  // On iOS a change of rate plays a few frames even while paused, so it waits for playback.
+  const playerRate = useRef(rate);
+  if (isPlaying) {
+    playerRate.current = rate;
+  }
   const source = useMemo(() => ({ uri: toFileUri(path) }), [path]);
 
   useImperativeHandle(ref, () => ({
@@ -43,7 +48,7 @@ export function NativeVideoPlayer({
       ref={videoRef}
       source={source}
       paused={!isPlaying}
-      rate={rate}
+      rate={playerRate.current}
       resizeMode="contain"
       progressUpdateInterval={PROGRESS_INTERVAL_MS}
       onLoad={event => onLoad(event.duration * MS_PER_SECOND)}

@@ -32,13 +32,14 @@ export const nativeVideoPicker: VideoPicker = {
       return { status: 'cancelled' };
     }
     const uri = response.assets?.[0]?.uri;
+    const temporaryPath = uri ? toFilePath(uri) : '';
+    await Promise.allSettled([removeOtherCopies(temporaryPath)]);
     if (response.errorCode || !uri) {
       return {
         status: response.errorCode === 'permission' ? 'denied' : 'failed',
       };
     }
-    const temporaryPath = toFilePath(uri);
-    await Promise.allSettled([removeOtherCopies(temporaryPath)]);
+
     return { status: 'picked', temporaryPath };
   },
   openSystemSettings: () => {

@@ -13,7 +13,7 @@ interface OutputSeries extends LegendEntry {
 }
 
 /** The geometry of the output chart, independent of size, for the screen and the PDF. */
-export interface OutputChartLayout {
+interface OutputChartLayout {
   series: OutputSeries[];
   failureBands: { left: number; right: number }[];
   timeTicks: AxisTick[];

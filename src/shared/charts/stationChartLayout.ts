@@ -45,7 +45,7 @@ export interface StationBar {
 }
 
 /** The geometry of the stacked station chart, independent of size, for the screen and the PDF. */
-export interface StationChartLayout {
+interface StationChartLayout {
   bars: StationBar[];
   ticks: AxisTick[];
   taktPosition: number | null;

@@ -17,7 +17,7 @@ import type { Localizer } from '../i18n/localizer';
 type FieldSchema<Value> = z.ZodType<Value, string>;
 type FieldResult<Value> = { value: Value } | { message: string };
 
-export function createFieldSchema<Value>(
+function createFieldSchema<Value>(
   parseField: (text: string) => FieldResult<Value>,
 ): FieldSchema<Value> {
   return z.string().transform((text, context) => {

@@ -297,8 +297,8 @@ export const de: typeof en = {
         'Erlauben Sie Taktmark in den Systemeinstellungen den Zugriff auf Ihre Mediathek.',
     },
     edges: {
-      end: 'Ende des Schritts',
-      start: 'Beginn des Schritts',
+      end: 'Ende',
+      start: 'Beginn',
     },
     endSpecialTime: 'Sonderzeit beenden',
     frameReadout: '{{time}} · Bild {{number}}',
@@ -337,7 +337,7 @@ export const de: typeof en = {
     unplayable: {
       title: 'Dieses Video lässt sich nicht öffnen.',
       message:
-        'Die Datei ist beschädigt oder hat ein Format, das dieses Telefon nicht abspielt.',
+        'Die Datei ist beschädigt, das Telefon spielt ihr Format nicht ab oder der Speicher ist voll.',
     },
   },
   results: {
@@ -373,7 +373,7 @@ export const de: typeof en = {
     showFrame: 'Im Video zeigen',
     standardTimeHint: 'Leistungsgrad und Zuschläge ergänzen',
     tableHint:
-      'Zeit antippen zum Ändern, Zyklusnummer wischen zum Löschen. Markierte Zeiten sind Ausreißer, die IQR auslässt.',
+      'Zeit antippen zum Ändern, Summe nach links wischen zum Löschen. Markierte Zeiten sind Ausreißer, die IQR auslässt.',
     tabs: {
       cycles: 'Zyklen',
       interruptions: 'Unterbrechungen',

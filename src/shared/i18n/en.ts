@@ -327,7 +327,7 @@ export const en = {
     unplayable: {
       title: 'This video cannot be opened.',
       message:
-        'The file may be damaged or in a format that this phone does not play.',
+        'The file may be damaged or in a format that this phone does not play, or the storage may be full.',
     },
   },
   results: {
@@ -361,7 +361,7 @@ export const en = {
     showFrame: 'Show in the video',
     standardTimeHint: 'Add ratings and allowances',
     tableHint:
-      'Tap a time to edit it. Swipe a cycle’s number to delete the cycle. Highlighted times are outliers, which IQR leaves out.',
+      'Tap a time to edit it. Swipe a cycle’s total to the left to delete it. Highlighted times are outliers, which IQR leaves out.',
     tabs: {
       cycles: 'Cycles',
       interruptions: 'Interruptions',

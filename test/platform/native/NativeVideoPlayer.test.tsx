@@ -37,6 +37,16 @@ test('the position is in milliseconds', async () => {
   expect(await renderPlayer().player.getPositionMs()).toBe(1_500);
 });
 
+test('a rate that changes during a pause is held back', () => {
+  renderPlayer();
+
+  screen.rerender(
+    <NativeVideoPlayer path="/videos/a.mp4" isPlaying={false} rate={0.5} />,
+  );
+
+  expect(screen.root.props.rate).toBe(1);
+});
+
 test('the duration is in milliseconds', () => {
   const onLoad = jest.fn();
   renderPlayer({ onLoad });

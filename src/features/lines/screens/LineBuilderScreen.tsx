@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import ReorderableList from 'react-native-reorderable-list';
 import type { LineElement } from '../../../domain/line/elements';
 import { Button } from '../../../shared/components/buttons/Button';
 import { DragHandle } from '../../../shared/components/buttons/DragHandle';
@@ -9,6 +8,7 @@ import { DetailText } from '../../../shared/components/display/ThemedText';
 import { EmptyState } from '../../../shared/components/feedback/EmptyState';
 import { Notice } from '../../../shared/components/feedback/Notice';
 import { ActionBar } from '../../../shared/components/layout/ActionBar';
+import { DraggableList } from '../../../shared/components/layout/DraggableList';
 import {
   Screen,
   ScrollContent,
@@ -111,11 +111,9 @@ export function LineBuilderScreen({
       }
     >
       {elements.length > 0 ? (
-        <ReorderableList
+        <DraggableList
           data={elements}
           keyExtractor={element => element.station.id}
-          windowSize={5}
-          contentContainerStyle={layout.list}
           renderItem={({ item }) => renderStation(item)}
           onReorder={({ from, to }) => viewModel.reorderStation(from, to)}
           ListFooterComponent={

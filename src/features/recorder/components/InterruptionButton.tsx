@@ -14,11 +14,11 @@ import type { TimeUnit } from '../../../domain/time/units';
 import { stateStyles } from '../../../shared/components/buttons/Touchable';
 import { Icon } from '../../../shared/components/display/Icon';
 import { ThemedText } from '../../../shared/components/display/ThemedText';
-import { useTouchDown } from '../../../shared/hooks/useTouchDown';
 import { useLocalizer } from '../../../shared/i18n/LanguageContext';
 import { layout } from '../../../shared/theme/layout';
 import { createThemedStyles } from '../../../shared/theme/ThemeContext';
 import { radii, spacing } from '../../../shared/theme/tokens';
+import { useTouchDown } from '../../../shared/touch/useTouchDown';
 import type { RecorderViewModel } from '../viewmodels/useRecorderViewModel';
 import { useTimelineMs } from '../viewmodels/useTimelineMs';
 

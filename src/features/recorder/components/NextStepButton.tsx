@@ -6,12 +6,12 @@ import { GradientFill } from '../../../shared/components/display/GradientFill';
 import { Icon, type IconName } from '../../../shared/components/display/Icon';
 import { ThemedText } from '../../../shared/components/display/ThemedText';
 import { useScreenMetrics } from '../../../shared/hooks/useScreenMetrics';
-import { useTouchDown } from '../../../shared/hooks/useTouchDown';
 import {
   createThemedStyles,
   useColors,
 } from '../../../shared/theme/ThemeContext';
 import { radii, spacing } from '../../../shared/theme/tokens';
+import { useTouchDown } from '../../../shared/touch/useTouchDown';
 
 interface NextStepButtonProps {
   label: string;

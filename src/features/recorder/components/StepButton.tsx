@@ -5,12 +5,12 @@ import { stateStyles } from '../../../shared/components/buttons/Touchable';
 import { GradientFill } from '../../../shared/components/display/GradientFill';
 import { Icon } from '../../../shared/components/display/Icon';
 import { ThemedText } from '../../../shared/components/display/ThemedText';
-import { useTouchDown } from '../../../shared/hooks/useTouchDown';
 import {
   createThemedStyles,
   useColors,
 } from '../../../shared/theme/ThemeContext';
 import { radii, spacing, type TextSize } from '../../../shared/theme/tokens';
+import { useTouchDown } from '../../../shared/touch/useTouchDown';
 
 interface StepButtonProps {
   step: Step;

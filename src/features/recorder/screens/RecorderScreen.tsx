@@ -3,6 +3,7 @@ import {
   discardBackgroundTime,
   keepBackgroundTime,
   resetRecording,
+  revokeBoundary,
 } from '../../../domain/recording/commands';
 import { getCycleNumber } from '../../../domain/recording/openCycle';
 import { TimingButton } from '../../../shared/components/buttons/TimingButton';
@@ -16,6 +17,7 @@ import type { RouteProps } from '../../../shared/navigation/routes';
 import { BackgroundTimeDialog } from '../components/BackgroundTimeDialog';
 import { StepTimerPanel } from '../components/StepTimerPanel';
 import { StopwatchPanel } from '../components/StopwatchPanel';
+import { SystemGestureGuard } from '../components/SystemGestureGuard';
 import { TimeStudyPanel } from '../components/TimeStudyPanel';
 import { useRecorderViewModel } from '../viewmodels/useRecorderViewModel';
 
@@ -104,9 +106,13 @@ export function RecorderScreen({
         />
       }
     >
-      {mode === 'timeStudy' && <TimeStudyPanel viewModel={viewModel} />}
-      {mode === 'stepTimer' && <StepTimerPanel viewModel={viewModel} />}
-      {isStopwatch && <StopwatchPanel viewModel={viewModel} />}
+      <SystemGestureGuard
+        onSystemGesture={timestampMs => runCommand(revokeBoundary, timestampMs)}
+      >
+        {mode === 'timeStudy' && <TimeStudyPanel viewModel={viewModel} />}
+        {mode === 'stepTimer' && <StepTimerPanel viewModel={viewModel} />}
+        {isStopwatch && <StopwatchPanel viewModel={viewModel} />}
+      </SystemGestureGuard>
     </Screen>
   );
 }

@@ -32,11 +32,24 @@ export function StudyResultsScreen({
 }: RouteProps<'StudyResults'>): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { isCompact } = useScreenMetrics();
+  const { isCompact, fontScale } = useScreenMetrics();
   const viewModel = useStudyResultsViewModel(route.params.studyId);
   const { study, analysis, accuracy, options, tab, dialog, openDialog } =
     viewModel;
   const hasTimes = study.cycles.length > 0;
+
+  const revisionActions = [
+    {
+      icon: 'git-branch',
+      label: t('results.newRevision'),
+      onPress: viewModel.createRevision,
+    },
+    {
+      icon: 'columns',
+      label: t('results.compare'),
+      onPress: viewModel.compareRevisions,
+    },
+  ] as const;
 
   const screenProps = {
     dialog: dialog && <ResultsDialog request={dialog} viewModel={viewModel} />,
@@ -108,16 +121,13 @@ export function StudyResultsScreen({
         // On a short screen the table needs the height.
         !(isCompact && tab === 'cycles') && (
           <ActionBar>
-            <Button
-              variant="secondary"
-              label={t('results.newRevision')}
-              onPress={viewModel.createRevision}
-            />
-            <Button
-              variant="secondary"
-              label={t('results.compare')}
-              onPress={viewModel.compareRevisions}
-            />
+            {revisionActions.map(({ icon, ...action }) =>
+              fontScale > 1 ? (
+                <IconButton key={icon} icon={icon} {...action} />
+              ) : (
+                <Button key={icon} variant="secondary" {...action} />
+              ),
+            )}
             <Button
               isGrowing
               icon={isCompact ? undefined : 'share'}

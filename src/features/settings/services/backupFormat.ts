@@ -2,7 +2,7 @@ import { LIMITS, type LimitName } from '../../../domain/limits';
 
 export const BACKUP_FORMAT = 'taktmark-backup';
 export const BACKUP_MIME_TYPE = 'application/gzip';
-export const MAX_BACKUP_BYTES = LIMITS.backupMegabytes * 1_000_000;
+const MAX_BACKUP_BYTES = LIMITS.backupMegabytes * 1_000_000;
 
 export type BackupProblem =
   | {

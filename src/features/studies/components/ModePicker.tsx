@@ -44,7 +44,7 @@ export function ModePicker({
               <ThemedText
                 weight="semiBold"
                 color={color}
-                numberOfLines={1}
+
                 style={layout.fill}
               >
                 {t(`study.modes.${mode}`)}

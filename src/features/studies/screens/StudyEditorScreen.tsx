@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import ReorderableList from 'react-native-reorderable-list';
 import { Button } from '../../../shared/components/buttons/Button';
 import { DiscardDialog } from '../../../shared/components/dialogs/ConfirmDialog';
 import { InlineError } from '../../../shared/components/feedback/InlineError';
 import { ActionBar } from '../../../shared/components/layout/ActionBar';
 import { CardRow } from '../../../shared/components/layout/CardRow';
+import { DraggableList } from '../../../shared/components/layout/DraggableList';
 import { Screen } from '../../../shared/components/layout/Screen';
 import { ScreenHeader } from '../../../shared/components/layout/ScreenHeader';
 import { useLocalizer } from '../../../shared/i18n/LanguageContext';
@@ -55,12 +55,9 @@ export function StudyEditorScreen({
         )
       }
     >
-      <ReorderableList
+      <DraggableList
         data={isListVisible ? steps.drafts : []}
         keyExtractor={step => step.id}
-        keyboardShouldPersistTaps="handled"
-        windowSize={5}
-        contentContainerStyle={layout.list}
         renderItem={({ item, index }) => (
           <StepRow step={item} index={index} steps={steps} />
         )}

@@ -86,7 +86,7 @@ export function ScrubBar({
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t('video.position')}
       aria-valuemin={0}
       aria-valuemax={lastFrameMs}

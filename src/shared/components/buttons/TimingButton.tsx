@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useTouchDown } from '../../hooks/useTouchDown';
 import type { TextColor } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radii, spacing, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { useTouchDown } from '../../touch/useTouchDown';
 import { Icon, type IconName } from '../display/Icon';
 import { ThemedText } from '../display/ThemedText';
 import { stateStyles } from './Touchable';

@@ -16,7 +16,7 @@ export function SectionHeading({
   accessory,
 }: SectionHeadingProps): ReactElement {
   return (
-    <View style={layout.row}>
+    <View style={layout.wrappingRow}>
       <Icon name={icon} size={14} color="accent" />
       <ThemedText
         role="heading"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   useContentWidth,
   useScreenMetrics,
@@ -30,6 +31,7 @@ export function StepHeadline({
 }: StepHeadlineProps): ReactElement {
   const { t } = useLocalizer();
   const { isCompact } = useScreenMetrics();
+  useAnnouncement(name);
   const isSingleLine = isShort || isCompact;
   const availableWidth = useContentWidth() * (isSingleLine ? 1 : 1.6);
   const size = NAME_SIZES.slice(isShort && isCompact ? 1 : 0).find(
@@ -51,7 +53,7 @@ export function StepHeadline({
       </ThemedText>
       <ThemedText
         role="heading"
-        aria-live="polite"
+
         allowFontScaling={false}
         size={size ?? (isSingleLine ? 'title' : 'heading')}
         weight="extraBold"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 import type { TextColor } from '../../theme/colors';
 import { useColors } from '../../theme/ThemeContext';
 import {
@@ -27,15 +27,25 @@ export function ThemedText({
   align,
   isFigure,
   isStruck,
+  allowFontScaling = true,
   style,
   ...textProps
 }: ThemedTextProps): ReactElement {
+  // Android's maxFontSizeMultiplier does not cap the line height, so the text is scaled here.
+  const scale = allowFontScaling
+    ? Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE)
+    : 1;
+  const { fontSize, lineHeight } = textSizes[size];
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      allowFontScaling={false}
       style={[
         styles[size],
+        scale !== 1 && {
+          fontSize: fontSize * scale,
+          lineHeight: lineHeight * scale,
+        },
         styles[weight],
         align && styles[align],
         isFigure && styles.figure,

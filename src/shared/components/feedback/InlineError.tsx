@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
 import { Icon } from '../display/Icon';
@@ -10,11 +11,12 @@ export function InlineError({
 }: {
   message?: string | null;
 }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) {
     return null;
   }
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.error}>
+    <View accessible role="alert" style={styles.error}>
       <View style={styles.icon}>
         <Icon name="alert-circle" size={14} color="danger" />
       </View>

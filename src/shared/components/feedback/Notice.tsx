@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Tone } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { useColors } from '../../theme/ThemeContext';
@@ -28,12 +29,13 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const colors = useColors();
+  useAnnouncement(title ? `${title}. ${message}` : message);
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] }]}>
       <View
         accessible
         role={tone === 'danger' ? 'alert' : 'status'}
-        aria-live="polite"
+
         style={styles.content}
       >
         <Icon name={TONE_ICONS[tone]} color={tone} />

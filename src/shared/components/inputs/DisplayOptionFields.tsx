@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DisplayOptions } from '../../../domain/settings';
 import { METHODS } from '../../../domain/statistics/methods';
 import { TIME_UNITS, UNIT_LABELS } from '../../../domain/time/units';
+import { useScreenMetrics } from '../../hooks/useScreenMetrics';
 import { useLocalizer } from '../../i18n/LanguageContext';
 import { layout } from '../../theme/layout';
 import { ActionRow } from '../buttons/ActionRow';
@@ -60,6 +61,7 @@ export function DisplayOptionBar({
   onChange,
   onPressUnit,
 }: DisplayOptionProps & { onPressUnit(): void }): ReactElement {
+  const { fontScale } = useScreenMetrics();
   const { t } = useLocalizer();
   return (
     <View style={layout.wrappingRow}>
@@ -68,7 +70,9 @@ export function DisplayOptionBar({
         isLabelHidden
         label={t('study.unit')}
         value={
-          options.unit === 's' ? t('study.units.s') : UNIT_LABELS[options.unit]
+          options.unit === 's' && fontScale <= 1
+            ? t('study.units.s')
+            : UNIT_LABELS[options.unit]
         }
         onPress={onPressUnit}
         style={styles.unitButton}

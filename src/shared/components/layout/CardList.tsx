@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { View, type FlatList, type FlatListProps } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View, type FlatListProps } from 'react-native';
 import { layout } from '../../theme/layout';
 import { CardRow } from './CardRow';
 import { ItemList } from './ItemList';
@@ -8,7 +8,6 @@ interface CardListProps<Item> extends Pick<
   FlatListProps<Item>,
   'style' | 'contentContainerStyle' | 'ListEmptyComponent'
 > {
-  ref?: Ref<FlatList<Item>>;
   items: Item[];
   /** Content that scrolls above and below the card. */
   header?: ReactNode;

@@ -1,10 +1,8 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
 /** A virtualized list with the app's defaults. */
-export function ItemList<Item>(
-  props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> },
-): ReactElement {
+export function ItemList<Item>(props: FlatListProps<Item>): ReactElement {
   return (
     <FlatList
       tabIndex={0}

@@ -1,13 +1,17 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
   View,
   type ScrollViewProps,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { layout } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/ThemeContext';
+import { TouchSurface } from '../../touch/TouchSurface';
 
 interface ScreenProps {
   /** Covers the top inset itself. */
@@ -31,6 +35,9 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  // A storage notice above the screen moves it down in the window.
+  const [topOffset, setTopOffset] = useState(0);
   const safeArea = {
     paddingTop: header ? 0 : insets.top,
     paddingBottom: footer || isEdgeToEdge ? 0 : insets.bottom,
@@ -39,22 +46,28 @@ export function Screen({
   };
   return (
     // An edge-to-edge Android window is not resized for the keyboard, so both systems need padding.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={topOffset}
+      onLayout={({ nativeEvent }) =>
+        nativeEvent.layout.height > 0 &&
+        setTopOffset(frame.height - nativeEvent.layout.height)
+      }
+      style={styles.screen}
+    >
       <View style={layout.fill}>
-        <View aria-hidden={!!dialog} style={[layout.fill, safeArea]}>
+        <TouchSurface isCovered={!!dialog} style={[layout.fill, safeArea]}>
           {header}
           <View style={layout.fill}>{children}</View>
           {footer}
-        </View>
+        </TouchSurface>
         {dialog}
       </View>
     </KeyboardAvoidingView>
   );
 }
 
-export function ScrollContent(
-  props: ScrollViewProps & { ref?: Ref<ScrollView> },
-): ReactElement {
+export function ScrollContent(props: ScrollViewProps): ReactElement {
   return (
     <ScrollView
       tabIndex={0}

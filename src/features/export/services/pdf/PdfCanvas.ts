@@ -10,7 +10,7 @@ export interface TextStyle {
   align?: 'left' | 'center' | 'right';
 }
 
-export interface Box {
+interface Box {
   x: number;
   y: number;
   width: number;

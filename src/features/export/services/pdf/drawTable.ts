@@ -14,7 +14,7 @@ const LINE_HEIGHT = 10.5;
 const PADDING_X = 4;
 const PADDING_Y = 2.5;
 
-export interface TableColumn {
+interface TableColumn {
   title: string;
   /** Columns without a width share what the others leave. */
   width?: number;

@@ -23,7 +23,7 @@ interface CycleHandleProps {
   onChangeStudy(update: (study: Study) => Study): void;
 }
 
-/** The fixed cells of a cycle. A swipe deletes or restores the cycle, and a tap offers the same. */
+/** The fixed cells of a cycle. A swipe to the left deletes or restores the cycle, and a tap offers the same. */
 export const CycleHandle = memo(function CycleHandleContent({
   cycle,
   totalMs,
@@ -50,7 +50,7 @@ export const CycleHandle = memo(function CycleHandleContent({
     <View style={[styles.row, { top: cycle.index * ROW_HEIGHT }]}>
       <Swipeable
         ref={swipeableRef}
-        renderLeftActions={renderAction}
+
         renderRightActions={renderAction}
         onSwipeableWillOpen={() => {
           swipeableRef.current?.close();

@@ -44,8 +44,8 @@ export function listMoves(
   );
 }
 
-/** Returns the line with its steps on their assigned stations. An emptied station is left out. */
-export function applyAssignment(
+/** Returns the line with its steps on their assigned stations, emptied stations included. */
+export function distributeSteps(
   elements: LineElement[],
   assignment: Assignment,
 ): LineElement[] {
@@ -62,21 +62,26 @@ export function applyAssignment(
     items,
     item => targetIds.get(item.key) ?? item.sourceStationId,
   );
-  return elements.flatMap((element): LineElement[] => {
-    if (element.kind !== 'process') {
-      return [element];
-    }
-    const workItems = itemsByStationId.get(element.station.id);
-    return workItems
-      ? [
-          {
-            ...element,
-            workItems,
-            processMs: sum(workItems, item => item.durationMs),
-          },
-        ]
-      : [];
+  return elements.map(element => {
+    const workItems = itemsByStationId.get(element.station.id) ?? [];
+    return element.kind === 'process'
+      ? {
+          ...element,
+          workItems,
+          processMs: sum(workItems, item => item.durationMs),
+        }
+      : element;
   });
+}
+
+/** Returns the proposed line, from which an emptied station drops out. */
+export function applyAssignment(
+  elements: LineElement[],
+  assignment: Assignment,
+): LineElement[] {
+  return distributeSteps(elements, assignment).filter(
+    element => element.kind !== 'process' || element.workItems.length > 0,
+  );
 }
 
 export function assignStep(

@@ -5,7 +5,7 @@ import {
 } from '../line/effectiveTime';
 import type { LineElement, ProcessElement, WorkItem } from '../line/elements';
 import type { Assignment } from '../line/types';
-import { applyAssignment, canExchangeSteps } from './assignment';
+import { canExchangeSteps, distributeSteps } from './assignment';
 import { solvePartition, type PartitionRange } from './partition';
 
 /** Absorbs binary error when two sums of the same step times are compared. */
@@ -13,7 +13,7 @@ const ROUNDING_TOLERANCE_MS = 1e-6;
 
 interface SegmentStation extends Pick<
   PartitionRange,
-  'minEndIndex' | 'maxEndIndex'
+  'minEndIndex' | 'maxEndIndex' | 'canBeEmpty'
 > {
   id: string;
   /** Returns the effective time with the items from `startIndex` up to, but excluding, `endIndex`. */
@@ -37,27 +37,31 @@ function buildSegment(
   );
   const endIndexes = cumsum(elements, element => element.workItems.length);
 
-  const stations = elements.map(({ station }, stationIndex): SegmentStation => {
-    // The effective time is linear in the process time.
-    const totalMs = cumulativeMs[items.length];
-    const interceptMs = calculateEffectiveMs(station, 0);
-    const slope =
-      (calculateEffectiveMs(station, totalMs) - interceptMs) / totalMs;
-    return {
-      id: station.id,
-      // The cut after a station cannot move past a locked step.
-      minEndIndex:
-        (lockedIndexes
-          .filter(index => index < endIndexes[stationIndex])
-          .at(-1) ?? 0) + 1,
-      maxEndIndex:
-        lockedIndexes.find(index => index >= endIndexes[stationIndex]) ??
-        items.length,
-      getEffectiveMs: (startIndex, endIndex) =>
-        interceptMs +
-        slope * (cumulativeMs[endIndex] - cumulativeMs[startIndex]),
-    };
-  });
+  const stations = elements.map(
+    ({ station, workItems }, stationIndex): SegmentStation => {
+      // The effective time is linear in the process time.
+      const totalMs = cumulativeMs[items.length];
+      const interceptMs = calculateEffectiveMs(station, 0);
+      const slope =
+        (calculateEffectiveMs(station, totalMs) - interceptMs) / totalMs;
+      return {
+        id: station.id,
+        // Only a station that locked moves have emptied may stay empty.
+        canBeEmpty: workItems.length === 0,
+        // The cut after a station cannot move past a locked step.
+        minEndIndex:
+          (lockedIndexes
+            .filter(index => index < endIndexes[stationIndex])
+            .at(-1) ?? -1) + 1,
+        maxEndIndex:
+          lockedIndexes.find(index => index >= endIndexes[stationIndex]) ??
+          items.length,
+        getEffectiveMs: (startIndex, endIndex) =>
+          interceptMs +
+          slope * (cumulativeMs[endIndex] - cumulativeMs[startIndex]),
+      };
+    },
+  );
   return { stations, items };
 }
 
@@ -77,7 +81,7 @@ function splitIntoSegments(
     }
   }
   return groups
-    .filter(group => group.length > 0)
+    .filter(group => group.some(element => element.workItems.length > 0))
     .map(group => buildSegment(group, lockedKeys));
 }
 
@@ -174,7 +178,7 @@ export function findBestAssignment(
   const lockedMoves = Object.fromEntries(
     Object.entries(current.moves).filter(([key]) => lockedKeys.has(key)),
   );
-  const initialElements = applyAssignment(elements, {
+  const initialElements = distributeSteps(elements, {
     ...current,
     moves: lockedMoves,
   });

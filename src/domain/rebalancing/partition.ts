@@ -3,6 +3,7 @@ export interface PartitionRange {
   /** Inclusive bounds of the range's exclusive end index. */
   minEndIndex: number;
   maxEndIndex: number;
+  canBeEmpty: boolean;
   /** Orders start indexes: a later one with an equal or lower rank never costs more. */
   getRank(previousCost: number, startIndex: number): number;
   /** Returns the cost of all ranges up to this one, or Infinity if this range is not allowed. */
@@ -54,6 +55,16 @@ function solveRange(
     costs[endIndex] = getCandidateCost(head, endIndex);
     startIndexes[endIndex] = queue[head].startIndex;
   }
+  for (
+    let index = range.minEndIndex;
+    range.canBeEmpty && index <= range.maxEndIndex;
+    index += 1
+  ) {
+    if (previousCosts[index] < costs[index]) {
+      costs[index] = previousCosts[index];
+      startIndexes[index] = index;
+    }
+  }
   return { costs, startIndexes };
 }
 
@@ -63,7 +74,7 @@ interface Partition {
   cutIndexes: number[];
 }
 
-/** Cuts `itemCount` items into non-empty consecutive ranges at the lowest cost, by dynamic programming. */
+/** Cuts `itemCount` items into consecutive ranges at the lowest cost, by dynamic programming. */
 export function solvePartition(
   ranges: PartitionRange[],
   itemCount: number,

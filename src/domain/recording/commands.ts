@@ -1,6 +1,7 @@
 import { max } from 'd3-array';
 import type { Study } from '../study/types';
 import { reassignInterruptions } from './openCycle';
+import { switchStep } from './stepTimer';
 import { abortCycle } from './stopTiming';
 import {
   endInterruption,
@@ -19,6 +20,8 @@ import type {
 } from './types';
 
 export const UNDO_TIMEOUT_MS = 5_000;
+/** A second touch on the same button within this time is a bounce. */
+export const BOUNCE_INTERVAL_MS = 250;
 
 /** Returns a time at or after the end of everything that `study` has recorded. */
 function getRecordedUntilMs(study: Study): number {
@@ -100,6 +103,22 @@ export function createBoundaryCommand(
   };
 }
 
+/** Returns the command of a step timer button. Another step than the running one also ends a locked interruption. */
+export function createSwitchCommand(stepId: string): RecordingCommand {
+  const switchCommand = createBoundaryCommand((timing, event) =>
+    switchStep(timing, event, stepId),
+  );
+  return (session, event) => {
+    const { isInterruptionLocked, runningStep } = session.recording;
+    return switchCommand(
+      isInterruptionLocked && runningStep?.stepId !== stepId
+        ? resumeStep(session, event)
+        : session,
+      event,
+    );
+  };
+}
+
 export function interruptStep(
   session: RecordingSession,
   event: TimingEvent,
@@ -124,12 +143,21 @@ export function releaseInterruption(
     : resumeStep(session, event);
 }
 
-/** Continues the interruption that a bouncing finger has ended. */
+/** Continues the interruption that a bouncing finger has just ended, or else starts one. */
 export function continueInterruption(
   session: RecordingSession,
   event: TimingEvent,
 ): RecordingSession {
-  return applyOperation(session, event, reopenInterruption);
+  const interruption = session.study.interruptions.at(-1);
+  const hasJustEnded =
+    !!interruption &&
+    event.atMs - interruption.startMs - interruption.durationMs <=
+      BOUNCE_INTERVAL_MS;
+  return applyOperation(
+    session,
+    event,
+    hasJustEnded ? reopenInterruption : startInterruption,
+  );
 }
 
 /** Locks the running interruption, or starts a locked one. */

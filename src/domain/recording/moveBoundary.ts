@@ -1,3 +1,4 @@
+import { isInRange } from '../limits';
 import { calculateNetMs } from '../study/interruptions';
 import type { Study, TimeEntry } from '../study/types';
 import { reassignInterruptions } from './openCycle';
@@ -39,13 +40,23 @@ export function remeasureTime(
   };
 }
 
-/** A mark can move as long as both adjacent times stay above zero and no open interruption is passed. */
+/** A mark can move as long as both adjacent times stay above zero and it passes no other step mark and no open interruption. */
 export function canMoveBoundary(
   { study, runningStep }: Timing,
   fromMs: number,
   toMs: number,
 ): boolean {
+  const marksMs = study.cycles.flatMap(cycle =>
+    cycle.times.flatMap(time => [time.startMs, time.endMs ?? time.startMs]),
+  );
+  const passedRange = {
+    min: Math.min(fromMs, toMs),
+    max: Math.max(fromMs, toMs),
+  };
   return (
+    [...marksMs, runningStep?.startMs ?? fromMs].every(
+      markMs => markMs === fromMs || !isInRange(markMs, passedRange),
+    ) &&
     toMs <= (runningStep?.interruptionStartMs ?? Infinity) &&
     getAdjacentTimes(study, fromMs).every(
       time => remeasureTime(study, time, fromMs, toMs).durationMs > 0,

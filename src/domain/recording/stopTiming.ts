@@ -2,7 +2,7 @@ import { getPendingSteps } from '../study/study';
 import type { RunningStep, Study, TimeFlag } from '../study/types';
 import { getOpenCycle } from './openCycle';
 import { completeCycle } from './stepTimer';
-import { endInterruption, storeTime } from './timing';
+import { calculateElapsedMs, endInterruption, storeTime } from './timing';
 import type { Timing, TimingEvent } from './types';
 
 function storeLastTime(
@@ -16,7 +16,9 @@ function storeLastTime(
     study.mode === 'simple'
       ? study
       : endInterruption({ study, runningStep }, event).study;
-  return storeTime(resumedStudy, runningStep, event, flag);
+  return calculateElapsedMs(study, runningStep, event.atMs) > 0
+    ? storeTime(resumedStudy, runningStep, event, flag)
+    : resumedStudy;
 }
 
 /** Stores the running step as unfinished and leaves its cycle incomplete. */
@@ -24,7 +26,12 @@ export function abortCycle(timing: Timing, event: TimingEvent): Timing {
   const { study, runningStep } = timing;
   return runningStep
     ? {
-        study: storeLastTime(study, runningStep, event, 'unfinished'),
+        study: storeLastTime(
+          study,
+          runningStep,
+          event,
+          runningStep.isStartMissed ? 'missed' : 'unfinished',
+        ),
         runningStep: null,
       }
     : timing;
@@ -41,16 +48,20 @@ export function stopTiming(timing: Timing, event: TimingEvent): Timing {
   }
   const { mode } = timing.study;
   const { cycleId } = runningStep;
-  const isOnlyCycle = getOpenCycle(timing.study, cycleId).index === 0;
+  const isOnlyCycle = timing.study.cycles.every(
+    cycle => cycle.deleted || cycle.id === cycleId,
+  );
   const isCounted = mode === 'stepTimer' || (mode === 'simple' && isOnlyCycle);
   if (!isCounted) {
     return abortCycle(timing, event);
   }
   const study = storeLastTime(timing.study, runningStep, event);
-  const hasEveryStep =
-    getPendingSteps(study.steps, getOpenCycle(study, cycleId)).length === 0;
+  const cycle = getOpenCycle(study, cycleId);
+  const isComplete =
+    cycle.times.length > 0 &&
+    (isOnlyCycle || getPendingSteps(study.steps, cycle).length === 0);
   return {
-    study: isOnlyCycle || hasEveryStep ? completeCycle(study, cycleId) : study,
+    study: isComplete ? completeCycle(study, cycleId) : study,
     runningStep: null,
   };
 }

@@ -102,14 +102,17 @@ function startCycle(timing: Timing, event: TimingEvent): Timing {
   };
 }
 
-/** Starts the first pending step of the cycle, or completes the cycle and starts the next. */
+/** Starts the first pending step after `stepId`, or completes the cycle and starts the next. */
 export function startPendingStep(
   study: Study,
-  cycleId: string,
+  { cycleId, stepId }: Pick<RunningStep, 'cycleId' | 'stepId'>,
   event: TimingEvent,
 ): Timing {
+  const laterSteps = study.steps.slice(
+    study.steps.findIndex(step => step.id === stepId) + 1,
+  );
   const cycle = getOpenCycle(study, cycleId);
-  const pendingStep = getPendingSteps(study.steps, cycle).at(0);
+  const pendingStep = getPendingSteps(laterSteps, cycle).at(0);
   if (pendingStep) {
     return {
       study,
@@ -137,7 +140,7 @@ export function advanceStep(timing: Timing, event: TimingEvent): Timing {
   const flag = runningStep.isStartMissed ? 'missed' : undefined;
   return startPendingStep(
     storeTime(study, runningStep, event, flag),
-    runningStep.cycleId,
+    runningStep,
     event,
   );
 }
@@ -185,7 +188,7 @@ export function skipStep(timing: Timing, event: TimingEvent): Timing {
   const skippedStepIds = [...(cycle.skippedStepIds ?? []), runningStep.stepId];
   const nextTiming = startPendingStep(
     saveOpenCycle(study, { ...cycle, skippedStepIds }),
-    cycle.id,
+    runningStep,
     {
       ...event,
       atMs: runningStep.startMs,

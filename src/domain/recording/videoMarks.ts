@@ -1,4 +1,5 @@
 import type { IdFactory } from '../collections';
+import { countTimes } from '../study/study';
 import type { RunningStep, Study } from '../study/types';
 import { getOpenCycle, reassignInterruptions } from './openCycle';
 import {
@@ -112,24 +113,40 @@ export function undoVideoMark(study: Study): Study {
   const { study: nextStudy, runningStep } = removeLastMark(
     getVideoTiming(study),
   );
+  // After a step was removed, the last time can end before the running step starts.
+  const removedTime = study.cycles
+    .flatMap(cycle => cycle.times)
+    .at(countTimes(nextStudy));
   return saveVideoTiming(
     {
       study: runningStep ? removeEmptyCycle(nextStudy, runningStep) : nextStudy,
       runningStep,
     },
-    markMs,
+    removedTime?.endMs ?? markMs,
   );
 }
 
-/** After the steps were edited, continues marking with the first step that the open cycle lacks. */
+/** If an edit has removed the running step, continues with the step after the last marked one. */
 export function realignRunningStep(study: Study, createId: IdFactory): Study {
   if (!study.videoProgress?.runningStep) {
     return study;
   }
-  const { cycleId, startMs, interruptionStartMs } =
+  const { cycleId, stepId, startMs, interruptionStartMs } =
     study.videoProgress.runningStep;
+  const lastMarkedStepId =
+    getOpenCycle(study, cycleId).times.at(-1)?.stepId ?? null;
+  if (
+    lastMarkedStepId !== null &&
+    study.steps.some(step => step.id === stepId)
+  ) {
+    return study;
+  }
   const timing = reassignInterruptions(
-    startPendingStep(study, cycleId, { atMs: startMs, createId }),
+    startPendingStep(
+      study,
+      { cycleId, stepId: lastMarkedStepId },
+      { atMs: startMs, createId },
+    ),
   );
   return saveVideoTiming(
     {

@@ -57,19 +57,21 @@ function analyzeStep(
   standardFactor: number,
 ): StepAnalysis {
   const { step, distribution, performedCount, skippedCount } = column;
+  const observedFrequency =
+    performedCount / Math.max(1, performedCount + skippedCount);
   if (!distribution) {
     return {
       ...column,
       valueMs: null,
       isMeanFallback: false,
-      observedFrequency: 0,
+      observedFrequency,
       weightedMs: 0,
       ratedMs: 0,
       standardMs: 0,
     };
   }
   const valueMs = distribution.estimates[method];
-  const observedFrequency = performedCount / (performedCount + skippedCount);
+
   const frequency = step.frequencyCycles
     ? 1 / step.frequencyCycles
     : observedFrequency;
@@ -80,7 +82,7 @@ function analyzeStep(
   return {
     ...column,
     valueMs,
-    isMeanFallback: method === 'iqr' && performedCount < MIN_IQR_VALUE_COUNT,
+    isMeanFallback: method === 'iqr' && column.valueCount < MIN_IQR_VALUE_COUNT,
     observedFrequency,
     weightedMs: valueMs * observedFrequency,
     ratedMs,

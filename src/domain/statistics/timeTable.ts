@@ -22,6 +22,8 @@ export interface CycleRow {
 export interface StepColumn {
   step: Step;
   distribution: Distribution | null;
+  valueCount: number;
+  /** Includes the cycles in which the step was performed but its time is deleted. */
   performedCount: number;
   skippedCount: number;
   isAlwaysSkipped: boolean;
@@ -60,6 +62,13 @@ function buildRow(
   return { cycle, cells, totalMs: calculateCycleTotalMs(study.steps, cycle) };
 }
 
+/** A step that was only running when the recording stopped may not have been performed. */
+export function isPerformed(cell: TimeCell): boolean {
+  return (
+    cell.valueMs !== null || cell.times.some(time => time.flag !== 'unfinished')
+  );
+}
+
 function buildColumn(
   step: Step,
   stepIndex: number,
@@ -67,7 +76,7 @@ function buildColumn(
 ): StepColumn {
   const valuesMs: number[] = [];
   let skippedCount = 0;
-  let hasDeletedTime = false;
+  let performedCount = 0;
   for (const row of rows) {
     const cell = row.cells[stepIndex];
     if (!cell || row.cycle.deleted) {
@@ -75,19 +84,22 @@ function buildColumn(
     }
     if (cell.valueMs !== null) {
       valuesMs.push(cell.valueMs);
+    }
+    if (isPerformed(cell)) {
+      performedCount += 1;
     } else if (cell.isSkipped) {
       skippedCount += 1;
-    } else if (cell.times.some(time => time.flag !== 'unfinished')) {
-      hasDeletedTime = true;
     }
   }
   return {
     step,
     distribution: describeValues(valuesMs),
-    performedCount: valuesMs.length,
+    valueCount: valuesMs.length,
+    performedCount,
     skippedCount,
+    // A typed frequency says that the step does occur.
     isAlwaysSkipped:
-      skippedCount > 0 && valuesMs.length === 0 && !hasDeletedTime,
+      skippedCount > 0 && performedCount === 0 && !step.frequencyCycles,
   };
 }
 

@@ -19,14 +19,18 @@ export function replaceSteps(study: Study, drafts: StepDraft[]): Study {
     steps: assignOrder(
       drafts.map(draft => ({ ...previousSteps[draft.id], ...draft })),
     ),
-    cycles: study.cycles.map(cycle => ({
-      ...cycle,
-      times: cycle.times.filter(
+    cycles: study.cycles.map(cycle => {
+      const times = cycle.times.filter(
         time => time.stepId === null || keptIds.has(time.stepId),
-      ),
-      skippedStepIds: cycle.skippedStepIds?.filter(stepId =>
-        keptIds.has(stepId),
-      ),
-    })),
+      );
+      return {
+        ...cycle,
+        complete: cycle.complete && times.length > 0,
+        times,
+        skippedStepIds: cycle.skippedStepIds?.filter(stepId =>
+          keptIds.has(stepId),
+        ),
+      };
+    }),
   };
 }

@@ -16,34 +16,40 @@ export function parseStepNames(text: string): string[] {
     .filter(name => name !== '');
 }
 
-/**
- * Gives each name the id of the previous step of that name, or a new id. Exact
- * matches are assigned before matches that ignore case and accents.
- */
+type MatchKeyGetter = (names: string[], index: number) => string;
+
+/** From the strictest match to the loosest. The neighbours tell steps of equal name apart. */
+const MATCH_KEY_GETTERS: MatchKeyGetter[] = [
+  (names, index) =>
+    [names[index - 1], names[index], names[index + 1]].join('\n'),
+  (names, index) => [names[index - 1], names[index]].join('\n'),
+  (names, index) => [names[index], names[index + 1]].join('\n'),
+  (names, index) => names[index],
+  (names, index) => toSearchKey(names[index]),
+];
+
+/** Gives each name the id of the previous step of that name, or a new id. */
 export function matchStepNames(
   names: string[],
   previousSteps: StepDraft[],
   createId: IdFactory,
 ): StepDraft[] {
-  const unmatchedSteps = previousSteps.map(step => ({
-    ...step,
-    searchKey: toSearchKey(step.name),
-  }));
-
-  function takeStepId(
-    field: 'name' | 'searchKey',
-    value: string,
-  ): string | undefined {
-    const index = unmatchedSteps.findIndex(step => step[field] === value);
-    return index < 0 ? undefined : unmatchedSteps.splice(index, 1)[0].id;
+  const previousNames = previousSteps.map(step => normalizeText(step.name));
+  const ids: (string | undefined)[] = names.map(() => undefined);
+  for (const getKey of MATCH_KEY_GETTERS) {
+    const previousKeys = previousNames.map((_, index) =>
+      getKey(previousNames, index),
+    );
+    names.forEach((_, index) => {
+      const key = getKey(names, index);
+      ids[index] ??= previousSteps.find(
+        (step, stepIndex) =>
+          previousKeys[stepIndex] === key && !ids.includes(step.id),
+      )?.id;
+    });
   }
-
-  const exactIds = names.map(name => takeStepId('name', name));
   return names.map((name, index) => ({
-    id:
-      exactIds[index] ??
-      takeStepId('searchKey', toSearchKey(name)) ??
-      createId(),
+    id: ids[index] ?? createId(),
     name,
   }));
 }

@@ -98,10 +98,14 @@ export function createIntegerField(
   range: NumberRange,
   localizer: Localizer,
 ): FieldSchema<number> {
-  return createNumberField(range, localizer).refine(
-    Number.isInteger,
-    localizer.t('validation.wholeNumberRequired'),
-  );
+  // Whoever types "1.000" parts means a thousand, not one.
+  return z
+    .string()
+    .refine(
+      text => !/[.,]\d/.test(text.normalize('NFKC')),
+      localizer.t('validation.wholeNumberRequired'),
+    )
+    .pipe(createNumberField(range, localizer));
 }
 
 /** The value of the field is in whole milliseconds. */

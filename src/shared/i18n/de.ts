@@ -67,7 +67,9 @@ export const de: typeof en = {
       'Geben Sie eine Zahl in der angezeigten Einheit oder m:ss ein.',
     nameRequired: 'Geben Sie einen Namen ein.',
     outOfRange: 'Geben Sie einen Wert von {{min}} bis {{max}} ein.',
-    wholeNumberRequired: 'Geben Sie eine ganze Zahl ein.',
+    wholeNumberRequired: 'Geben Sie eine ganze Zahl ohne Punkt und Komma ein.',
+    ambiguousShiftTime:
+      'Geben Sie Minuten ein, etwa 450, oder Stunden als 7:30:00.',
   },
   limits: {
     backupMegabytes:
@@ -169,7 +171,7 @@ export const de: typeof en = {
     steps: 'Arbeitsschritte',
     targetAccuracy: 'Zielgenauigkeit',
     time: 'Zeit',
-    total: 'Summe',
+    total: 'Gesamt',
     typedFrequency: 'Einmal alle … Zyklen',
     unit: 'Zeiteinheit',
     units: {
@@ -191,7 +193,7 @@ export const de: typeof en = {
     cycleTotal_one: 'Zyklus',
     cycleTotal_other: 'Zyklen',
     emptyMessage:
-      'Notieren Sie die Arbeitsschritte einer Station und stoppen Sie jeden mit einem Tipp.',
+      'Notieren Sie die Arbeitsschritte einer Station und stoppen Sie jeden mit einem Fingertipp.',
     emptyTitle: 'Noch keine Studien',
     lastMeasured: 'zuletzt gemessen',
     needsMore: 'mehr nötig',
@@ -240,7 +242,7 @@ export const de: typeof en = {
   },
   recorder: {
     awayMessage:
-      'Messen Sie weiter, zählt diese Zeit mit. Beginnen Sie einen neuen Zyklus, bleibt der offene als unvollständig erhalten und die Uhr wartet auf Ihren nächsten Tipp.',
+      'Messen Sie weiter, zählt diese Zeit mit. Beginnen Sie einen neuen Zyklus, bleibt der offene als unvollständig erhalten und die Uhr wartet auf Ihren nächsten Fingertipp.',
     awayTitle: 'Die App war {{duration}} nicht geöffnet',
     holdSpecialTime: 'Für Sonderzeit halten',
     keepTiming: 'Weiter messen',
@@ -251,7 +253,7 @@ export const de: typeof en = {
     leaveTitle: 'Aufnahme beenden?',
     lockedHint: 'Eingerastet · zum Fortsetzen tippen',
     lockHint: 'Zum Einrasten nach oben schieben',
-    missedTap: 'Tipp verpasst',
+    missedTap: 'Verpasst',
     nextCycle: 'Nächster Zyklus',
     nextPage: 'Nächste Seite',
     nextStep: 'Nächster Schritt',
@@ -304,7 +306,7 @@ export const de: typeof en = {
     frameReadout: '{{time}} · Bild {{number}}',
     markStart: 'Start markieren',
     markStepEnd: 'Ende markieren',
-    markTooEarly: 'Gehen Sie hinter die Marke bei {{time}}.',
+    markTooEarly: 'Wählen Sie ein Bild nach {{time}}.',
     missing: {
       title: 'Die Videodatei fehlt',
       message:
@@ -373,7 +375,7 @@ export const de: typeof en = {
     showFrame: 'Im Video zeigen',
     standardTimeHint: 'Leistungsgrad und Zuschläge ergänzen',
     tableHint:
-      'Zeit antippen zum Ändern, Summe nach links wischen zum Löschen. Markierte Zeiten sind Ausreißer, die IQR auslässt.',
+      'Zeit antippen zum Ändern, Gesamtzeit nach links wischen zum Löschen. Markierte Zeiten sind Ausreißer, die IQR auslässt.',
     tabs: {
       cycles: 'Zyklen',
       interruptions: 'Unterbrechungen',
@@ -427,10 +429,10 @@ export const de: typeof en = {
     },
     leadTime: 'Durchlaufzeit',
     line: 'Linie',
-    meetsTakt: 'Im Takt',
+    meetsTakt: 'Im Kundentakt',
     minMachines: 'Mindestzahl Maschinen: {{name}}',
     minOperators: 'Mindestzahl Mitarbeiter',
-    missesTakt: 'Über Takt',
+    missesTakt: 'Über Kundentakt',
     needsFixing: 'Ungültige Station',
     output: 'Ausbringung',
     overTakt: 'Über Kundentakt',
@@ -497,7 +499,7 @@ export const de: typeof en = {
     chooseStudy: 'Studie auswählen',
     delete: 'Linie löschen',
     deleteMessage:
-      'Ihre Stationen, ihr Vorschlag und ihre Simulationsläufe werden gelöscht. Die Studien bleiben.',
+      'Stationen, Vorschlag und Simulationsläufe der Linie werden gelöscht. Die Studien bleiben.',
     deleteSampleMessage:
       'Die Beispiellinie wird mit ihren Studien gelöscht. Studien, die eine andere Linie verwendet, bleiben.',
     deleteStation: 'Station löschen',
@@ -555,25 +557,25 @@ export const de: typeof en = {
     useRevision: 'Neuere Rev. {{revision}} verwenden',
   },
   rebalancing: {
-    balance: 'Wirkungsgrad',
+    balance: 'Bandwirkungsgrad',
     chooseStation: '{{time}} · Station wählen',
     cycleTime: 'Zykluszeit',
     delete: 'Vorschlag löschen',
     deleteMessage:
-      'Alle Verschiebungen und Sperren werden entfernt. Ihre Studien ändern sich nicht.',
+      'Alle Verschiebungen und Fixierungen werden entfernt. Ihre Studien ändern sich nicht.',
     deleteTitle: 'Diesen Vorschlag löschen?',
     emptied: 'Ohne Schritte, entfällt',
     findBest: 'Optimieren',
     fixedStationHint:
       'Maschinen, einfache Studien und Studien mit mehreren Teilen je Zyklus behalten ihre Arbeit.',
-    hint: 'Tippen Sie auf einen Balken, um einen Schritt zu verschieben oder zu sperren.',
-    lock: 'An seiner Station sperren',
-    locked: 'Gesperrt',
+    hint: 'Tippen Sie auf einen Balken, um einen Schritt zu verschieben oder zu fixieren.',
+    lock: 'An seiner Station fixieren',
+    locked: 'Fixiert',
     noGain: {
       fixedStation:
         '{{name}} ist der Engpass, und diese Arbeit lässt sich nicht verschieben. Ergänzen Sie eine parallele Maschine oder verkürzen Sie die Zeit.',
       locks:
-        'Die gesperrten Schritte verhindern eine schnellere Linie. Lösen Sie Sperren und versuchen Sie es erneut.',
+        'Die fixierten Schritte verhindern eine schnellere Linie. Lösen Sie einige und versuchen Sie es erneut.',
       noAdjacentStation:
         '{{name}} ist der Engpass, und keine Nachbarstation kann Schritte übernehmen.',
       optimal:
@@ -594,7 +596,7 @@ export const de: typeof en = {
     saved: 'Dieser Vorschlag ist mit der Linie gespeichert.',
     title: 'Austakten',
     undoMove: 'Verschiebung von {{name}} zurücknehmen',
-    unlock: 'Sperre lösen',
+    unlock: 'Fixierung lösen',
     was: 'vorher {{value}}',
   },
   simulation: {
@@ -651,7 +653,7 @@ export const de: typeof en = {
       blocked: 'Blockiert',
       failed: 'Gestört',
       idle: 'Wartend',
-      plannedStop: 'Stillstand',
+      plannedStop: 'Geplanter Stillstand',
       working: 'Arbeitend',
     },
     stationFails: '{{name}} fällt aus',
@@ -693,7 +695,7 @@ export const de: typeof en = {
     noBackup: 'Noch keine Sicherung',
     nothingChanged: 'Ihre Daten wurden nicht verändert.',
     onlyCopy:
-      'Die Sicherung Ihres Telefons enthält Taktmark nicht. Eine Sicherungsdatei ist daher die einzige Kopie Ihrer Daten. Videos sind nicht enthalten.',
+      'Taktmark ist nicht in der Sicherung Ihres Telefons enthalten. Eine Sicherungsdatei ist daher die einzige Kopie Ihrer Daten. Videos enthält sie nicht.',
     problems: {
       brokenReference:
         'Die Sicherung ist beschädigt: {{location}} verweist auf etwas, das fehlt.',
@@ -755,7 +757,7 @@ export const de: typeof en = {
   report: {
     allTimes: 'Alle Zeiten',
     assessment: 'Bewertung',
-    baseTime: 'Basiszeit',
+    baseTime: 'Zeit ohne Stillstände',
     contents: 'Inhalt',
     countedTimes: 'Gewertete Zeiten',
     details: 'Angaben',
@@ -811,7 +813,8 @@ export const de: typeof en = {
     remarks: 'Ausreißer, Änderungen und Löschungen',
     requiredMachines: 'Mindestzahl Maschinen',
     revision: 'Revision',
-    skippedCycles: 'Ausgelassen',
+    skippedCycles: 'Zyklen ohne den Schritt',
+    performedCycles: 'Zyklen mit dem Schritt',
     slots: 'Kapazität, Plätze',
     stations: 'Stationen',
     statistics: 'Statistik',

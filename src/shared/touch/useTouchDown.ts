@@ -13,6 +13,7 @@ import type {
   ViewProps,
 } from 'react-native';
 import { isInRange } from '../../domain/limits';
+import { BOUNCE_INTERVAL_MS } from '../../domain/recording/commands';
 import { usePlatform } from '../../platform/PlatformContext';
 import {
   TouchListenersContext,
@@ -20,7 +21,6 @@ import {
   type TouchListener,
 } from './TouchSurface';
 
-const BOUNCE_INTERVAL_MS = 250;
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 /** Every timestamp is on the monotonic clock. */

@@ -36,8 +36,12 @@ export function setVideoMark(
   );
 }
 
-export function removeVideoMark(studyId: string): AppThunk<boolean> {
-  return updateMarks(studyId, undoVideoMark);
+/** Returns the timestamp of the removed mark. */
+export function removeVideoMark(studyId: string): AppThunk<number> {
+  return (dispatch, getState) => {
+    dispatch(updateMarks(studyId, undoVideoMark));
+    return getState().studies[studyId].videoProgress?.positionMs ?? 0;
+  };
 }
 
 /** Makes the picked file the video of the study, whose marks are kept. */

@@ -138,6 +138,36 @@ test('a step that was moved and then locked stays on its new station', () => {
   ).toEqual([10, 30]);
 });
 
+test.each([
+  [
+    [20, 20],
+    [20, 20, 20],
+  ],
+  [[40], [40, 20]],
+])(
+  'after a locked move has emptied a station, steps of %j s before it give %j s',
+  (stepsS, expected) => {
+    const analysis = analyzeEntries([
+      { stepsS },
+      { stepsS: [10] },
+      { stepsS: [10] },
+    ]);
+    const [item] = analysis.loads[1].workItems;
+    const current = setStepLocked(
+      assignStep(EMPTY_ASSIGNMENT, item, analysis.loads[2].station.id),
+      item,
+      true,
+    );
+
+    expect(
+      listStationSeconds(
+        analysis,
+        findBestAssignment(analysis.elements, current),
+      ),
+    ).toEqual(expected);
+  },
+);
+
 test('an emptied station drops out', () => {
   const analysis = analyzeEntries([{ stepsS: [10] }, { stepsS: [5] }]);
   const assignment = assignStep(

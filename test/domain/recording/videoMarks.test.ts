@@ -113,6 +113,28 @@ test('moving a mark onto its neighbour is refused', () => {
   expect(moveMark(study, 1_000, 2_000)).toBe(study);
 });
 
+test('inserting an earlier step keeps the running step', () => {
+  const study = applyMarks([0, 1_000]);
+
+  const { videoProgress } = realignRunningStep(
+    replaceSteps(study, [{ id: 'inserted', name: 'X' }, ...study.steps]),
+    createId,
+  );
+
+  expect(videoProgress.runningStep.stepId).toBe(study.steps[1].id);
+});
+
+test('after a marked step was removed, undo goes to the mark that it removes', () => {
+  const study = applyMarks([0, 1_000, 5_000]);
+
+  const editedStudy = realignRunningStep(
+    replaceSteps(study, [study.steps[0]]),
+    createId,
+  );
+
+  expect(undoVideoMark(editedStudy).videoProgress.positionMs).toBe(1_000);
+});
+
 test('removing the running step completes its cycle and continues with the first step', () => {
   const study = applyMarks([0, 1_000]);
 

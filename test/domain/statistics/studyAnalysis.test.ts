@@ -29,6 +29,26 @@ describe('real cycle time', () => {
     expect(analyzeCycles(cyclesMs).times.realCycleMs).toBe(13_000);
   });
 
+  test('a deleted time does not lower the frequency of its step', () => {
+    const cyclesMs = [
+      [10_000, 30_000],
+      [10_000, null],
+      ...Array(8).fill([10_000, SKIPPED]),
+    ];
+
+    expect(analyzeCycles(cyclesMs).times.realCycleMs).toBe(16_000);
+  });
+
+  test('a step that was always skipped needs a time once it has a typed frequency', () => {
+    const study = buildStudy({ cyclesMs: [[10_000, SKIPPED]] });
+
+    expect(
+      buildStudyAnalysis(
+        assessStep(study, study.steps[1].id, { frequencyCycles: 20 }),
+      ).times,
+    ).toBeNull();
+  });
+
   test('a step that was always skipped adds nothing', () => {
     expect(analyzeCycles([[10_000, SKIPPED]]).times.realCycleMs).toBe(10_000);
   });

@@ -47,6 +47,13 @@ test('equal names keep their ids in order', () => {
   ]);
 });
 
+test('of two equal names, the one whose line remains keeps its id', () => {
+  expect(matchIds(['Fit', 'Walk'], ['Walk', 'Fit', 'Walk'])).toEqual([
+    'old-1',
+    'old-2',
+  ]);
+});
+
 test('a change of case or accents keeps the id', () => {
   expect(matchIds(['Prüfen'], ['prufen'])).toEqual(['old-0']);
 });

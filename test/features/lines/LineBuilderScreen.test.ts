@@ -99,7 +99,16 @@ test.each([
 
 test.each([
   ['Buffer', { Capacity: '10001' }, 'Enter a value from 0 to 10,000.'],
-  ['Buffer', { Capacity: '2.5' }, 'Enter a whole number.'],
+  [
+    'Buffer',
+    { Capacity: '2.5' },
+    'Enter a whole number, without a point or comma.',
+  ],
+  [
+    'Buffer',
+    { Capacity: '1.000' },
+    'Enter a whole number, without a point or comma.',
+  ],
   ['Conveyor', { Places: '0' }, 'Enter a value from 1 to 10,000.'],
   [
     'Machine with known time',

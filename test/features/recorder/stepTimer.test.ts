@@ -1,5 +1,14 @@
-import { getControl, readStoredStudy, touch } from '../../support/renderApp';
-import { listDurations, openRecorder } from '../../support/userFlows';
+import {
+  fireTouchEvent,
+  getControl,
+  readStoredStudy,
+  touch,
+} from '../../support/renderApp';
+import {
+  getInterruptionButton,
+  listDurations,
+  openRecorder,
+} from '../../support/userFlows';
 
 async function touchSteps(...names) {
   for (const name of names) {
@@ -7,7 +16,11 @@ async function touchSteps(...names) {
   }
 }
 
-beforeEach(() => openRecorder({ mode: 'stepTimer' }));
+let platform;
+
+beforeEach(async () => {
+  platform = await openRecorder({ mode: 'stepTimer' });
+});
 
 test('the running step is shown in large type', async () => {
   await touchSteps('C');
@@ -69,6 +82,17 @@ test('undo of next cycle lets the step run on in its cycle', async () => {
     times: [{ durationMs: 3_000 }],
   });
   expect(cycle.skippedStepIds).toBeUndefined();
+});
+
+test('a tap on another step ends a locked interruption and starts that step', async () => {
+  await touchSteps('A');
+  platform.clock.advance(5_000);
+  await fireTouchEvent(getInterruptionButton(), 'accessibilityAction');
+
+  await touchSteps('B');
+
+  expect(getControl('B', 'heading')).toBeOnTheScreen();
+  expect(getInterruptionButton()).not.toBeChecked();
 });
 
 test('two presses of a step 200 ms apart count as one', async () => {

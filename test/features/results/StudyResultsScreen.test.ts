@@ -97,6 +97,16 @@ test('a time that is edited twice keeps its measured value', async () => {
   });
 });
 
+test('a correction typed into a deleted time counts', async () => {
+  await openCycles([[10_000], [null]]);
+
+  await press('Cycle 2 · A');
+  await typeText('Time', '20');
+  await press('Save');
+
+  expect(getFigure('Real cycle time')).toBe('15.00 s');
+});
+
 test('an ambiguous time is refused with both readings', async () => {
   await openCycles([[10_000]]);
   await press('Cycle 1 · A');

@@ -1,12 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
-import { buildMachine } from '../../support/builders';
+import { simulateLine } from '../../../src/domain/simulation/simulateLine';
+import {
+  buildData,
+  buildLine,
+  buildLineAnalysis,
+  buildMachine,
+  CREATED_AT,
+} from '../../support/builders';
+import { finishTask } from '../../support/finishTask';
 import {
   getFigure,
   press,
   pressAndWait,
   queryControl,
   readStoredState,
+  renderApp,
   typeText,
 } from '../../support/renderApp';
 import { addFailure, openLine } from '../../support/userFlows';
@@ -69,6 +78,14 @@ describe('a line of 60 s and 30 s', () => {
     await pressAndWait('Run');
 
     expect(getFigure('lost')).toBe('60');
+  });
+
+  test('leaving with a failure that was never run asks first', async () => {
+    await addFailure('Mill', '4', '30');
+
+    await press('Back');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
   test('a failure can be removed', async () => {
@@ -145,6 +162,53 @@ describe('a line of 60 s and 30 s', () => {
     expect(
       screen.getByText(/^The line has changed since this run/),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('a stored run with 100 failures', () => {
+  async function openStoredRun(getStations) {
+    const machine = buildMachine(60_000);
+    const line = buildLine(getStations(machine));
+    const scenario = {
+      periodH: 8,
+      failures: Array(100).fill({
+        stationId: machine.id,
+        startH: 1,
+        durationMin: 10,
+      }),
+    };
+    const result = finishTask(
+      simulateLine(buildLineAnalysis([machine]), scenario),
+    );
+    const run = {
+      ...scenario,
+      id: 'stored-run',
+      lineId: line.id,
+      createdAt: CREATED_AT,
+      method: 'mean',
+      usesProposal: false,
+      lineChecksum: '0',
+      result,
+    };
+    await renderApp(buildData({ lines: [line], simRuns: [run] }));
+    await press('Lines', 'tab');
+    await press(line.name);
+    await press('Simulate');
+  }
+
+  test('takes no further failure and names the limit', async () => {
+    await openStoredRun(machine => [machine]);
+
+    expect(
+      screen.getByText('A simulation can have at most 100 failures.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Add failure')).toBeDisabled();
+  });
+
+  test('stays readable when the line can no longer be simulated', async () => {
+    await openStoredRun(() => []);
+
+    expect(getFigure('produced')).toBe('470');
   });
 });
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { endCycle, switchStep } from '../../../domain/recording/stepTimer';
+import { createSwitchCommand } from '../../../domain/recording/commands';
+import { endCycle } from '../../../domain/recording/stepTimer';
 import { isInterrupted } from '../../../domain/recording/timing';
 import { TimingButton } from '../../../shared/components/buttons/TimingButton';
 import { useLocalizer } from '../../../shared/i18n/LanguageContext';
@@ -54,10 +55,7 @@ export function StepTimerPanel({
               : reachedLimit !== null
           }
           onTouchDown={(stepId, timestampMs) =>
-            setBoundary(
-              (current, event) => switchStep(current, event, stepId),
-              timestampMs,
-            )
+            viewModel.runCommand(createSwitchCommand(stepId), timestampMs)
           }
         />
       </View>

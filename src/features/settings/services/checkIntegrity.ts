@@ -45,7 +45,13 @@ export function checkStudy(study: Study, location: string): void {
     `${location}.steps`,
   );
   checkValue(
-    cycles.every((cycle, index) => cycle.index === index),
+    cycles.every(
+      (cycle, index) =>
+        cycle.index === index &&
+        !cycle.skippedStepIds?.some(stepId =>
+          cycle.times.some(time => time.stepId === stepId),
+        ),
+    ),
     `${location}.cycles`,
   );
 

@@ -19,6 +19,10 @@ export function useSettingsViewModel(): SettingsViewModel {
     settings: useSettings(),
     changeSettings: changes => dispatch(settingsChanged(changes)),
     loadSample: () => {
+      // The second tap of a double tap arrives after the navigation has begun.
+      if (!navigation.isFocused()) {
+        return;
+      }
       const line = dispatch(
         addSampleLine(t('sample', { returnObjects: true })),
       );

@@ -40,6 +40,9 @@ export function ScenarioForm({
           onSelect={viewModel.setUsesProposal}
         />
       )}
+      {viewModel.isProposalOutdated && (
+        <Notice tone="warning" message={t('rebalancing.outdated')} />
+      )}
       <SegmentedControl
         isLabelHidden
         label={t('simulation.period')}

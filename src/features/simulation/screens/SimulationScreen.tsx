@@ -1,26 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { LineAnalysis } from '../../../domain/line/lineAnalysis';
-import type { Line } from '../../../domain/line/types';
 import { Legend } from '../../../shared/charts/Legend';
 import { listStateLegend } from '../../../shared/charts/outputChartLayout';
 import { Button } from '../../../shared/components/buttons/Button';
 import { IconButton } from '../../../shared/components/buttons/IconButton';
+import { DiscardDialog } from '../../../shared/components/dialogs/ConfirmDialog';
 import { ProgressDialog } from '../../../shared/components/dialogs/ProgressDialog';
 import { SectionHeading } from '../../../shared/components/display/SectionHeading';
 import { EmptyState } from '../../../shared/components/feedback/EmptyState';
 import { LineProblems } from '../../../shared/components/feedback/LineProblems';
+import { Notice } from '../../../shared/components/feedback/Notice';
 import { ActionBar } from '../../../shared/components/layout/ActionBar';
 import { CardList } from '../../../shared/components/layout/CardList';
 import { Screen } from '../../../shared/components/layout/Screen';
 import { ScreenHeader } from '../../../shared/components/layout/ScreenHeader';
 import { useLocalizer } from '../../../shared/i18n/LanguageContext';
-import type {
-  RouteParams,
-  RouteProps,
-} from '../../../shared/navigation/routes';
+import { listLineProblems } from '../../../shared/i18n/lineTexts';
+import type { RouteProps } from '../../../shared/navigation/routes';
 import { spacing } from '../../../shared/theme/tokens';
-import { useAnalyzedLine } from '../../../store/hooks';
 import { OutputChart } from '../components/OutputChart';
 import { RunSummary } from '../components/RunSummary';
 import { ScenarioForm } from '../components/ScenarioForm';
@@ -28,17 +25,40 @@ import { SimulationDialog } from '../components/SimulationDialog';
 import { StationStateRow } from '../components/StationStateRow';
 import { useSimulationViewModel } from '../viewmodels/useSimulationViewModel';
 
-interface SimulatorProps {
-  line: Line;
-  analysis: LineAnalysis;
-  params: RouteParams['Simulation'];
-}
-
-function Simulator({ line, analysis, params }: SimulatorProps): ReactElement {
+export function SimulationScreen({
+  route,
+}: RouteProps<'Simulation'>): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const viewModel = useSimulationViewModel(line, analysis, params);
-  const { shownRun, progress, dialog } = viewModel;
+  const viewModel = useSimulationViewModel(route.params);
+  const { line, elements, analysis, shownRun, progress, leaveGuard, dialog } =
+    viewModel;
+  if (!analysis && viewModel.runs.length === 0 && !leaveGuard.isConfirming) {
+    return (
+      <LineProblems
+        title={t('simulation.title')}
+        line={line}
+        elements={elements}
+      />
+    );
+  }
+
+  function renderDialog(): ReactElement | null {
+    if (progress !== null) {
+      return (
+        <ProgressDialog
+          title={t('simulation.running')}
+          progress={progress}
+          onCancel={viewModel.cancelRun}
+        />
+      );
+    }
+    return leaveGuard.isConfirming ? (
+      <DiscardDialog leaveGuard={leaveGuard} />
+    ) : (
+      dialog && <SimulationDialog request={dialog} viewModel={viewModel} />
+    );
+  }
   return (
     <Screen
       header={
@@ -60,28 +80,26 @@ function Simulator({ line, analysis, params }: SimulatorProps): ReactElement {
             isGrowing
             icon="play"
             label={t('simulation.run')}
+            isDisabled={!analysis}
             onPress={viewModel.startRun}
           />
         </ActionBar>
       }
-      dialog={
-        progress !== null ? (
-          <ProgressDialog
-            title={t('simulation.running')}
-            progress={progress}
-            onCancel={viewModel.cancelRun}
-          />
-        ) : (
-          dialog && <SimulationDialog request={dialog} viewModel={viewModel} />
-        )
-      }
+      dialog={renderDialog()}
     >
       <CardList
         items={shownRun?.result.stations ?? []}
         getKey={station => station.stationId}
         header={
           <>
-            <ScenarioForm viewModel={viewModel} />
+            {analysis ? (
+              <ScenarioForm viewModel={viewModel} />
+            ) : (
+              <Notice
+                tone="danger"
+                message={listLineProblems(elements, localizer).join('\n')}
+              />
+            )}
             {shownRun && (
               <RunSummary
                 run={shownRun}
@@ -114,25 +132,6 @@ function Simulator({ line, analysis, params }: SimulatorProps): ReactElement {
         footer={shownRun && <OutputChart run={shownRun} />}
       />
     </Screen>
-  );
-}
-
-export function SimulationScreen({
-  route: { params },
-}: RouteProps<'Simulation'>): ReactElement {
-  const { t } = useLocalizer();
-  const { line, elements, analysis } = useAnalyzedLine(
-    params.lineId,
-    params.options.method,
-  );
-  return analysis ? (
-    <Simulator line={line} analysis={analysis} params={params} />
-  ) : (
-    <LineProblems
-      title={t('simulation.title')}
-      line={line}
-      elements={elements}
-    />
   );
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { LIMITS } from '../../../domain/limits';
 import type { LineAnalysis } from '../../../domain/line/lineAnalysis';
-import type { Line, ProcessStation } from '../../../domain/line/types';
+import type { ProcessStation } from '../../../domain/line/types';
 import {
   buildLineModel,
   estimateSimulationSize,
@@ -19,8 +19,17 @@ import { useDialog, type DialogState } from '../../../shared/hooks/useDialog';
 import { useProgressJob } from '../../../shared/hooks/useProgressJob';
 import { useLocalizer } from '../../../shared/i18n/LanguageContext';
 import type { RouteParams } from '../../../shared/navigation/routes';
+import {
+  useLeaveGuard,
+  type LeaveGuard,
+} from '../../../shared/navigation/useLeaveGuard';
 import { createId } from '../../../store/createId';
-import { useAppDispatch, useScreenSelector } from '../../../store/hooks';
+import {
+  useAnalyzedLine,
+  useAppDispatch,
+  useScreenSelector,
+  type AnalyzedLine,
+} from '../../../store/hooks';
 import {
   getLineChecksum,
   getProposalAnalysis,
@@ -36,7 +45,10 @@ export type SimulationDialogRequest =
   | { kind: 'deleteRun'; run: SimRun }
   | { kind: 'failure'; failureIndex: number };
 
-export interface SimulationViewModel extends DialogState<SimulationDialogRequest> {
+export interface SimulationViewModel
+  extends AnalyzedLine, DialogState<SimulationDialogRequest> {
+  leaveGuard: LeaveGuard;
+  isProposalOutdated: boolean;
   draft: ScenarioDraft;
   /** The process stations of the simulated line. */
   stations: ProcessStation[];
@@ -59,10 +71,13 @@ export interface SimulationViewModel extends DialogState<SimulationDialogRequest
 }
 
 export function useSimulationViewModel(
-  line: Line,
-  lineAnalysis: LineAnalysis,
   params: RouteParams['Simulation'],
 ): SimulationViewModel {
+  const {
+    line,
+    elements,
+    analysis: lineAnalysis,
+  } = useAnalyzedLine(params.lineId, params.options.method);
   const { t, describeLimit } = useLocalizer();
   const { clock } = usePlatform();
   const dispatch = useAppDispatch();
@@ -83,7 +98,10 @@ export function useSimulationViewModel(
     ? getProposalAnalysis(line, studies)
     : null;
   const analysis = proposalAnalysis?.after ?? lineAnalysis;
-  const stations = analysis.loads.map(load => load.station);
+  const stations = analysis?.loads.map(load => load.station) ?? [];
+  const hasUnsavedFailures =
+    draft.failures.length > 0 &&
+    runs.every(run => run.failures !== draft.failures);
 
   function findFailureError(failure: Failure): string | null {
     if (stations.every(station => station.id !== failure.stationId)) {
@@ -95,6 +113,7 @@ export function useSimulationViewModel(
   }
 
   async function simulateAndSave(
+    simulatedLine: LineAnalysis,
     scenario: SimulationScenario,
     taskOptions: TaskOptions,
   ): Promise<void> {
@@ -105,8 +124,8 @@ export function useSimulationViewModel(
       createdAt: getIsoTimestamp(clock),
       method: proposalAnalysis?.proposal.method ?? params.options.method,
       usesProposal,
-      lineChecksum: getLineChecksum(analysis.elements),
-      result: await runTask(simulateLine(analysis, scenario), taskOptions),
+      lineChecksum: getLineChecksum(simulatedLine.elements),
+      result: await runTask(simulateLine(simulatedLine, scenario), taskOptions),
     };
     dispatch(simRunSaved(run));
     setShownRunId(run.id);
@@ -114,7 +133,7 @@ export function useSimulationViewModel(
 
   function startRun(): void {
     const { periodH, failures } = draft;
-    if (periodH === null || failures.some(findFailureError)) {
+    if (!analysis || periodH === null || failures.some(findFailureError)) {
       setRunError(t('simulation.fixInputs'));
     } else if (
       estimateSimulationSize(
@@ -125,7 +144,8 @@ export function useSimulationViewModel(
     } else {
       setRunError(null);
       startJob(
-        taskOptions => simulateAndSave({ periodH, failures }, taskOptions),
+        taskOptions =>
+          simulateAndSave(analysis, { periodH, failures }, taskOptions),
         () => setRunError(t('simulation.runFailed')),
       );
     }
@@ -133,6 +153,11 @@ export function useSimulationViewModel(
 
   return {
     ...dialogState,
+    line,
+    elements,
+    analysis,
+    leaveGuard: useLeaveGuard(hasUnsavedFailures),
+    isProposalOutdated: proposalAnalysis?.isCurrent === false,
     draft,
     stations,
     hasProposal: line.proposal !== undefined,

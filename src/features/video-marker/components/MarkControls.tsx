@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { canAddInterruption } from '../../../domain/recording/openCycle';
+import {
+  canAddInterruption,
+  getOpenCycle,
+} from '../../../domain/recording/openCycle';
 import {
   calculateElapsedMs,
   isInterrupted,
 } from '../../../domain/recording/timing';
-import { Button } from '../../../shared/components/buttons/Button';
 import { TimingButton } from '../../../shared/components/buttons/TimingButton';
 import { StepHeadline } from '../../../shared/components/display/StepHeadline';
 import { DetailText } from '../../../shared/components/display/ThemedText';
 import { InlineError } from '../../../shared/components/feedback/InlineError';
 import { useScreenMetrics } from '../../../shared/hooks/useScreenMetrics';
 import { useLocalizer } from '../../../shared/i18n/LanguageContext';
+import { joinDetails } from '../../../shared/i18n/localizer';
 import { layout } from '../../../shared/theme/layout';
 import { createThemedStyles } from '../../../shared/theme/ThemeContext';
 import { radii, spacing } from '../../../shared/theme/tokens';
@@ -33,6 +36,8 @@ export function MarkControls({
   } = viewModel;
   const { steps } = study;
   const step = steps.find(({ id }) => id === runningStep?.stepId) ?? steps[0];
+  const isCycleDeleted =
+    !!runningStep && getOpenCycle(study, runningStep.cycleId).deleted;
   const isPaused = isInterrupted(runningStep);
   const detail = runningStep
     ? t('video.stepDetail', {
@@ -49,10 +54,13 @@ export function MarkControls({
       <View style={isCompact ? styles.compactStep : styles.step}>
         <StepHeadline
           isShort
-          caption={t('recorder.stepPosition', {
-            number: step.order + 1,
-            total: steps.length,
-          })}
+          caption={joinDetails(
+            t('recorder.stepPosition', {
+              number: step.order + 1,
+              total: steps.length,
+            }),
+            isCycleDeleted && t('recorder.notCounted'),
+          )}
           name={step.name}
           isPaused={isPaused}
         />
@@ -64,32 +72,24 @@ export function MarkControls({
           </DetailText>
         )}
       </View>
-      {viewModel.hasMarks ? (
-        <View style={layout.row}>
-          <TimingButton
-            icon="rotate-ccw"
-            label={t('common.undo')}
-            onTouchDown={viewModel.undoMark}
-          />
-          <TimingButton
-            icon="pause-circle"
-            label={t(
-              isPaused ? 'video.endSpecialTime' : 'recorder.specialTime',
-            )}
-            color={isPaused ? 'onInterruption' : 'warning'}
-            isDisabled={!runningStep || !canAddInterruption(study)}
-            onTouchDown={viewModel.markInterruption}
-            style={[styles.interruption, isPaused && styles.activeInterruption]}
-          />
-        </View>
-      ) : (
-        <Button
-          variant="link"
-          icon="film"
-          label={t('video.chooseAnother')}
-          onPress={viewModel.source.chooseVideo}
+
+      <View style={layout.row}>
+        <TimingButton
+          icon="rotate-ccw"
+          label={t('common.undo')}
+          isDisabled={!viewModel.hasMarks}
+          onTouchDown={viewModel.undoMark}
         />
-      )}
+        <TimingButton
+          icon="pause-circle"
+          label={t(isPaused ? 'video.endSpecialTime' : 'recorder.specialTime')}
+          color={isPaused ? 'onInterruption' : 'warning'}
+          isDisabled={!runningStep || !canAddInterruption(study)}
+          onTouchDown={viewModel.markInterruption}
+          style={[styles.interruption, isPaused && styles.activeInterruption]}
+        />
+      </View>
+
       <TimingButton
         variant="large"
         icon="flag"

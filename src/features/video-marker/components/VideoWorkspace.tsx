@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Study } from '../../../domain/study/types';
 import { usePlatform } from '../../../platform/PlatformContext';
+import { Touchable } from '../../../shared/components/buttons/Touchable';
+import { Icon } from '../../../shared/components/display/Icon';
 import { ThemedText } from '../../../shared/components/display/ThemedText';
 import { EmptyState } from '../../../shared/components/feedback/EmptyState';
 import { useLocalizer } from '../../../shared/i18n/LanguageContext';
@@ -9,7 +11,11 @@ import {
   createThemedStyles,
   useColors,
 } from '../../../shared/theme/ThemeContext';
-import { radii, spacing } from '../../../shared/theme/tokens';
+import {
+  radii,
+  spacing,
+  TOUCH_TARGET_SIZE,
+} from '../../../shared/theme/tokens';
 import type { Playback } from '../viewmodels/usePlayback';
 import type { VideoSource } from '../viewmodels/useVideoSource';
 import { ScrubBar } from './ScrubBar';
@@ -98,6 +104,13 @@ export function VideoWorkspace({
             </ThemedText>
           </View>
         )}
+        <Touchable
+          label={t('video.chooseAnother')}
+          onPress={source.chooseVideo}
+          style={styles.chooseButton}
+        >
+          <Icon name="film" color="onPrimary" />
+        </Touchable>
       </View>
       {status === 'ready' && (
         <View style={styles.controls}>
@@ -123,6 +136,17 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.sm,
+    backgroundColor: colors.scrim,
+  },
+  chooseButton: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopLeftRadius: radii.md,
     backgroundColor: colors.scrim,
   },
   warning: { color: colors.interruption },

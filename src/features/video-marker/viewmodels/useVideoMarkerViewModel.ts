@@ -107,8 +107,7 @@ export function useVideoMarkerViewModel(studyId: string): VideoMarkerViewModel {
     markInterruption: () => markFrame(toggleInterruption),
     undoMark: () => {
       setIsMarkRefused(false);
-      playback.seekTo(lastMarkMs ?? 0);
-      dispatch(removeVideoMark(studyId));
+      playback.seekTo(dispatch(removeVideoMark(studyId)));
     },
     showResults: () => navigation.popTo('StudyResults', { studyId }),
   };

@@ -106,9 +106,9 @@ function* drawStatistics(flow: PageFlow, analysis: StudyAnalysis): Task<void> {
       },
     ],
     [
-      ...steps.map(({ step, performedCount, distribution, valueMs }) => [
+      ...steps.map(({ step, valueCount, distribution, valueMs }) => [
         `${step.order + 1} ${step.name}`,
-        String(performedCount),
+        String(valueCount),
         ...formatSummary(distribution?.summary),
         { text: formatTime(valueMs, unit), isStrong: true },
       ]),

@@ -65,9 +65,14 @@ function addSummaryRows(
   addStepRow(
     'count',
     t('report.countedTimes'),
-    ({ step, range }) =>
-      createFormulaCell(`COUNT(${range})`, step.performedCount),
+    ({ step, range }) => createFormulaCell(`COUNT(${range})`, step.valueCount),
     range => createFormulaCell(`COUNT(${range})`, table.countedCycleCount),
+  );
+  addStepRow('performed', t('report.performedCycles'), ({ step, range }) =>
+    createFormulaCell(
+      `COUNT(${range})+COUNTIF(${range},"${t('study.statuses.deleted')}*")`,
+      step.performedCount,
+    ),
   );
   addStepRow('skipped', t('report.skippedCycles'), ({ step, range }) =>
     createFormulaCell(
@@ -106,7 +111,7 @@ function addIqrRows(
       ({ step, range }) => {
         const formula = `QUARTILE(${range},${quartile})${operator}${IQR_FENCE_FACTOR}*(QUARTILE(${range},3)-QUARTILE(${range},1))`;
         const fenceMs =
-          step.performedCount < MIN_IQR_VALUE_COUNT
+          step.valueCount < MIN_IQR_VALUE_COUNT
             ? null
             : step.distribution?.fences[bound];
         return createTimeFormulaCell(
@@ -158,7 +163,7 @@ function addWeightRows(
     t('report.observedFrequency'),
     ({ step, getAddress }) =>
       createFormulaCell(
-        `${getAddress('count')}/MAX(1,${getAddress('count')}+${getAddress('skipped')})`,
+        `${getAddress('performed')}/MAX(1,${getAddress('performed')}+${getAddress('skipped')})`,
         step.observedFrequency,
         '0.000',
       ),

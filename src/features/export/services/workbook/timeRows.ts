@@ -1,7 +1,10 @@
 import { sum } from 'd3-array';
 import { utils } from 'xlsx';
 import type { StudyAnalysis } from '../../../../domain/statistics/studyAnalysis';
-import type { TimeCell } from '../../../../domain/statistics/timeTable';
+import {
+  isPerformed,
+  type TimeCell,
+} from '../../../../domain/statistics/timeTable';
 import type { Cycle } from '../../../../domain/study/types';
 import { describeCycleStatus } from '../../../../shared/i18n/studyTexts';
 import type { ReportContext } from '../../types/report';
@@ -45,12 +48,17 @@ export function addTimeRows(
     if (!cell || cell.isSkipped) {
       return cell && !cycle.deleted ? skippedText : null;
     }
-    return cell.valueMs === null
-      ? `${t('study.statuses.deleted')} ${formatTime(
-          sum(cell.times, time => time.durationMs),
-          unit,
-        )}`
-      : createTimeCell(cell.valueMs, unit);
+    if (cell.valueMs !== null) {
+      return createTimeCell(cell.valueMs, unit);
+    }
+    const timeText = formatTime(
+      sum(cell.times, time => time.durationMs),
+      unit,
+    );
+    // The frequency counts a text that starts with "deleted" as a performed step.
+    return isPerformed(cell) && !cycle.deleted
+      ? `${t('study.statuses.deleted')} ${timeText}`
+      : `[${timeText}]`;
   }
 
   sheet.addRow(t('report.allTimes').toUpperCase());

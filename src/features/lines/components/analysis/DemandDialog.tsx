@@ -35,7 +35,14 @@ export function DemandDialog({
   const { t, language, formatTimeWithUnit } = localizer;
   const schema = z.object({
     partsPerShift: createIntegerField(RANGES.partsPerShift, localizer),
-    availableMs: createDurationField(RANGES.availableMs, 'min', localizer),
+    // A shift typed as "7:30" means hours, but would be read as m:ss.
+    availableMs: z
+      .string()
+      .refine(
+        text => text.split(':').length !== 2,
+        t('validation.ambiguousShiftTime'),
+      )
+      .pipe(createDurationField(RANGES.availableMs, 'min', localizer)),
   });
   const form = useValidatedForm(schema, {
     partsPerShift: toFieldText(demand?.partsPerShift, localizer),

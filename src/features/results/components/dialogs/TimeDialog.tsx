@@ -58,7 +58,18 @@ function TimeForm({
         t('study.cycleNumber', { number: cycle.index + 1 }),
         ...listTimeStatuses(time, cycle, false, localizer),
       )}
-      onSubmit={({ durationMs }) => saveDuration(durationMs)}
+      onSubmit={({ durationMs }) => {
+        if (durationMs !== time.durationMs) {
+          // A typed correction counts, also if the time was deleted.
+          changeStudy(study =>
+            setTimeDeleted(
+              editTime(study, reference, durationMs),
+              reference,
+              false,
+            ),
+          );
+        }
+      }}
       onClose={closeDialog}
     >
       <ControlledField

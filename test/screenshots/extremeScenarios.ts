@@ -51,6 +51,7 @@ export const EXTREME_SCENARIOS = {
     await captureState('steps');
     await preview.tap(t('results.tabs.cycles'), 'tab');
     await captureState('cycles');
+    await preview.tap(t('results.tabs.steps'), 'tab');
     await preview.tap(t('results.compare'));
     await captureState('comparison');
     await preview.tap(t('common.back'));

@@ -53,9 +53,8 @@ export function StepHeadline({
       </ThemedText>
       <ThemedText
         role="heading"
-
         allowFontScaling={false}
-        size={size ?? (isSingleLine ? 'title' : 'heading')}
+        size={size ?? 'title'}
         weight="extraBold"
         align="center"
         numberOfLines={isSingleLine ? 2 : 3}

@@ -12,7 +12,7 @@ export const layout = StyleSheet.create({
     gap: spacing.sm,
   },
   /** The title in a `wrappingRow`. Wide figures move below it and do not squeeze it. */
-  rowTitle: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', minWidth: 0 },
+  rowTitle: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   rowEnd: {
     flexDirection: 'row',
     alignItems: 'center',

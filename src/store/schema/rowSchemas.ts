@@ -6,7 +6,7 @@ import { lineSchema } from './lineSchema';
 import { countSchema, idSchema } from './primitives';
 import { settingsSchema } from './settingsSchema';
 import { simRunSchema } from './simRunSchema';
-import { runningStepSchema, studySchema } from './studySchema';
+import { cycleSchema, runningStepSchema, studySchema } from './studySchema';
 
 export const headSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
@@ -29,7 +29,7 @@ const recordingSchema = z.object({
       atMs: countSchema,
       runningStep: runningStepSchema.nullable(),
       cycleCount: countSchema,
-      lastCycle: studySchema.shape.cycles.element.nullable(),
+      lastCycle: cycleSchema.nullable(),
     })
     .nullable(),
   backgroundPeriod: z

@@ -31,7 +31,7 @@ const stepSchema = assessmentSchema.extend({
   name: createTextSchema('stepNameLength').min(1),
 });
 
-const timeEntrySchema = z.object({
+export const timeEntrySchema = z.object({
   id: idSchema,
   stepId: idSchema.nullable(),
   startMs: countSchema,
@@ -42,7 +42,7 @@ const timeEntrySchema = z.object({
   endMs: countSchema.optional(),
 });
 
-const cycleSchema = z.object({
+export const cycleSchema = z.object({
   id: idSchema,
   index: countSchema,
   complete: z.boolean(),

@@ -181,6 +181,11 @@ test.each([
     { kind: 'brokenReference' },
   ],
   [
+    'a cycle from which a time was removed',
+    () => editBackup(json => json.studies[0].cycles[0].times.shift()),
+    { kind: 'brokenReference' },
+  ],
+  [
     'a station without its study',
     () => editBackup(json => json.studies.shift()),
     { kind: 'brokenReference' },

@@ -1,7 +1,10 @@
 import { Buffer } from 'buffer/';
 import { createGzip } from 'react-zlib-js';
 import { detachStudies, getStudyIds } from '../../../domain/line/editLine';
+import type { Line } from '../../../domain/line/types';
+import type { SimRun } from '../../../domain/simulation/types';
 import { relinkRevisions } from '../../../domain/study/revisions';
+import type { Study } from '../../../domain/study/types';
 import { reportProgress, type TaskOptions } from '../../../platform/scheduler';
 import {
   COLLECTION_NAMES,
@@ -11,6 +14,7 @@ import {
 } from '../../../store/types';
 import { BACKUP_FORMAT, checkBackupSize } from './backupFormat';
 import { createChunkWriter } from './chunkWriter';
+import { compactStudy } from './compactStudy';
 
 /** Higher levels take several times as long in an interpreter, for a file that is little smaller. */
 const GZIP_LEVEL = 1;
@@ -23,7 +27,7 @@ function listDocuments({
   studies,
   lines,
   simRuns,
-}: UserData): Record<CollectionName, object[]> {
+}: UserData): Record<CollectionName, (Study | Line | SimRun)[]> {
   return {
     studies: relinkRevisions(Object.values(studies)),
     lines: Object.values(lines).map(line =>
@@ -54,7 +58,8 @@ function* serializeBackup(
   for (const name of COLLECTION_NAMES) {
     text += `,"${name}":[`;
     for (const [index, document] of documents[name].entries()) {
-      text += (index > 0 ? ',' : '') + JSON.stringify(document);
+      const value = 'cycles' in document ? compactStudy(document) : document;
+      text += (index > 0 ? ',' : '') + JSON.stringify(value);
       writtenCount += 1;
       if (text.length >= MIN_CHUNK_LENGTH) {
         yield [text, writtenCount / totalCount];

@@ -6,7 +6,6 @@ import { lineSchema } from '../../../store/schema/lineSchema';
 import { timestampSchema } from '../../../store/schema/primitives';
 import { settingsSchema } from '../../../store/schema/settingsSchema';
 import { simRunSchema } from '../../../store/schema/simRunSchema';
-import { studySchema } from '../../../store/schema/studySchema';
 import { SCHEMA_VERSION, type UserData } from '../../../store/types';
 import { BACKUP_FORMAT, BackupError } from './backupFormat';
 import {
@@ -15,6 +14,7 @@ import {
   checkStudy,
   checkUniqueIds,
 } from './checkIntegrity';
+import { compactStudySchema } from './compactStudy';
 
 export interface Backup {
   createdAt: string;
@@ -105,7 +105,7 @@ export function* parseBackup(text: string): Task<Backup> {
   const data = {
     settings,
     studies: yield* runSubtask(
-      parseCollection('studies', studies, studySchema, checkStudy),
+      parseCollection('studies', studies, compactStudySchema, checkStudy),
       0,
       0.9,
     ),

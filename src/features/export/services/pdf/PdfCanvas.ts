@@ -110,7 +110,10 @@ export class PdfCanvas {
     }
     this.document
       .setFontSize(size)
-      .text(this.toPrintableText(text), left, y + size * BASELINE_OFFSET);
+      .text(this.toPrintableText(text), left, y + size * BASELINE_OFFSET, {
+        // Skips bidirectional reordering. Inter has no right-to-left script.
+        isOutputVisual: true,
+      });
   }
 
   fillBox(

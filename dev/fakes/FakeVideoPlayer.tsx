@@ -7,6 +7,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { VideoPlayerProps } from '../../src/platform/types';
+import { useInterval } from '../../src/shared/hooks/useInterval';
 import { hasFault } from '../faults';
 import { CLIP_DURATION_MS, FRAME_DURATION_MS } from './fakeVideo';
 import { PressScene } from './PressScene';
@@ -33,7 +34,7 @@ export function FakeVideoPlayer({
   );
   useEffect(() => loadClip(), []);
 
-  const advancePosition = useEffectEvent(() => {
+  function advancePosition(): void {
     const nextPositionMs = positionMs + TICK_INTERVAL_MS * rate;
     if (nextPositionMs >= CLIP_DURATION_MS) {
       onEnd();
@@ -41,13 +42,8 @@ export function FakeVideoPlayer({
       setPositionMs(nextPositionMs);
       onProgress(nextPositionMs);
     }
-  });
-  useEffect(() => {
-    const timer = isPlaying
-      ? setInterval(() => advancePosition(), TICK_INTERVAL_MS)
-      : undefined;
-    return () => clearInterval(timer);
-  }, [isPlaying]);
+  }
+  useInterval(advancePosition, TICK_INTERVAL_MS, isPlaying);
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { StudyAnalysis } from '../statistics/studyAnalysis';
 import { countCompleteCycles } from '../study/study';
 import type { StepCategory } from '../study/types';
@@ -126,4 +127,14 @@ export function resolveStation(
 /** Returns the station label of the study, such as "OP 20", or else the station's name. */
 export function getShortLabel(element: ProcessElement): string {
   return element.studyAnalysis?.study.station || element.station.name;
+}
+
+export function hasInvalidElement(elements: LineElement[]): boolean {
+  return elements.some(element => element.kind === 'invalid');
+}
+
+export function sumValueAddingMs(items: WorkItem[]): number {
+  return sum(items, item =>
+    item.category === 'valueAdding' ? item.durationMs : 0,
+  );
 }

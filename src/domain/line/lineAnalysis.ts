@@ -3,6 +3,7 @@ import { divideRoundingUp } from '../arithmetic';
 import { MS_PER_HOUR } from '../time/units';
 import { calculatePartIntervalMs } from './effectiveTime';
 import type { LineElement, ProcessElement } from './elements';
+import { hasInvalidElement, sumValueAddingMs } from './elements';
 import type { Demand, Station } from './types';
 
 /** Times that differ by no more than this are equal, for the bottleneck and the takt. */
@@ -74,9 +75,7 @@ function calculateValueAddingPercent(loads: StationLoad[]): number | null {
   if (items.every(item => item.category === undefined)) {
     return null;
   }
-  const valueAddingMs = sum(items, item =>
-    item.category === 'valueAdding' ? item.durationMs : 0,
-  );
+  const valueAddingMs = sumValueAddingMs(items);
   return (valueAddingMs / sum(items, item => item.durationMs)) * 100;
 }
 
@@ -104,10 +103,7 @@ export function analyzeLine(
   const processElements = elements.filter(
     element => element.kind === 'process',
   );
-  if (
-    processElements.length === 0 ||
-    elements.some(element => element.kind === 'invalid')
-  ) {
+  if (processElements.length === 0 || hasInvalidElement(elements)) {
     return null;
   }
   const lineCycleMs = Math.max(...elements.map(calculatePartIntervalMs));

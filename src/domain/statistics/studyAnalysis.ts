@@ -90,7 +90,7 @@ function analyzeStep(
   };
 }
 
-function getAllowancePercent(study: Study, kind: AllowanceKind): number {
+export function getAllowancePercent(study: Study, kind: AllowanceKind): number {
   return study.allowancePercents?.[kind] ?? 0;
 }
 

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { isInRange } from '../limits';
 import { getMeasuredStepId, getMeasuredSteps } from '../study/study';
 import type { Cycle, Step, Study, TimeEntry } from '../study/types';
@@ -125,4 +126,13 @@ export function isOutlier(cell: TimeCell, column: StepColumn): boolean {
     column.distribution !== null &&
     !isInRange(cell.valueMs, column.distribution.inlierRange)
   );
+}
+
+/** Returns the value of `cell` or, if none of its times counts, the sum of the deleted ones. */
+export function getDisplayedMs(cell: TimeCell): number {
+  return cell.valueMs ?? sum(cell.times, time => time.durationMs);
+}
+
+export function hasEditedTime(cell: TimeCell): boolean {
+  return cell.times.some(time => time.measuredMs !== undefined);
 }

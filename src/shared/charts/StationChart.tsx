@@ -1,6 +1,6 @@
 import { useMemo, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { G, Line, Svg } from 'react-native-svg';
+import { Svg } from 'react-native-svg';
 import { clampNumber } from '../../domain/arithmetic';
 import type { LineAnalysis } from '../../domain/line/lineAnalysis';
 import type { TimeUnit } from '../../domain/time/units';
@@ -8,11 +8,8 @@ import { useCardContentWidth } from '../hooks/useScreenMetrics';
 import { useLocalizer } from '../i18n/LanguageContext';
 import { layout } from '../theme/layout';
 import { useColors } from '../theme/ThemeContext';
-import {
-  ChartLabel,
-  estimateAxisWidth,
-  estimateLabelWidth,
-} from './ChartLabel';
+import { ChartGrid } from './ChartGrid';
+import { estimateAxisWidth, estimateLabelWidth } from './ChartLabel';
 import { Legend } from './Legend';
 import { CHART_HEIGHT, StationBarColumn, toChartY } from './StationBarColumn';
 import {
@@ -76,24 +73,12 @@ export function StationChart({
       <View>
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Svg width={width} height={CHART_HEIGHT}>
-            {ticks.map(({ position, label }) => (
-              <G key={position}>
-                <Line
-                  x1={axisWidth}
-                  x2={width}
-                  y1={toChartY(position)}
-                  y2={toChartY(position)}
-                  stroke={colors.border}
-                />
-                <ChartLabel
-                  text={label}
-                  x={axisWidth - 5}
-                  y={toChartY(position)}
-                  anchor="end"
-                  color={colors.textSecondary}
-                />
-              </G>
-            ))}
+            <ChartGrid
+              ticks={ticks}
+              leftX={axisWidth}
+              rightX={width}
+              toY={toChartY}
+            />
           </Svg>
         </View>
         <FlatList

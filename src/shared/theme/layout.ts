@@ -11,8 +11,6 @@ export const layout = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  /** The title in a `wrappingRow`. Wide figures move below it and do not squeeze it. */
-  rowTitle: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   rowEnd: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { LineElement } from '../../../domain/line/elements';
+import { hasInvalidElement } from '../../../domain/line/elements';
 import type { LineAnalysis } from '../../../domain/line/lineAnalysis';
 import type { Line } from '../../../domain/line/types';
 import type { DisplayOptions } from '../../../domain/settings';
@@ -49,9 +50,7 @@ export function LineCard({
 }: LineCardProps): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const hasInvalidStation = elements.some(
-    element => element.kind === 'invalid',
-  );
+  const hasInvalidStation = hasInvalidElement(elements);
   const subtitle = joinDetails(
     describeStationCount(line, localizer),
     analysis && t(`study.methods.${options.method}`),

@@ -1,7 +1,8 @@
-import { useEffect, useReducer } from 'react';
+import { useReducer } from 'react';
 import { toTimelineMs } from '../../../domain/recording/clockAnchor';
 import type { Recording } from '../../../domain/recording/types';
 import { usePlatform } from '../../../platform/PlatformContext';
+import { useInterval } from '../../../shared/hooks/useInterval';
 
 /** Not a multiple of 10 ms, so that the last digit changes visibly. */
 const REDRAW_INTERVAL_MS = 47;
@@ -10,14 +11,7 @@ const REDRAW_INTERVAL_MS = 47;
 export function useTimelineMs(recording: Recording | null): number {
   const { clock } = usePlatform();
   const [, redraw] = useReducer((redrawCount: number) => redrawCount + 1, 0);
-  const isRunning = !!recording?.runningStep;
-
-  useEffect(() => {
-    const timer = isRunning
-      ? setInterval(redraw, REDRAW_INTERVAL_MS)
-      : undefined;
-    return () => clearInterval(timer);
-  }, [isRunning]);
+  useInterval(redraw, REDRAW_INTERVAL_MS, !!recording?.runningStep);
 
   return recording
     ? toTimelineMs(recording.anchor, clock.readTime().monotonicMs)

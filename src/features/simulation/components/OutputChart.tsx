@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { G, Line, Polyline, Rect, Svg } from 'react-native-svg';
+import { Polyline, Rect, Svg } from 'react-native-svg';
 import type { SimRun } from '../../../domain/simulation/types';
+import { ChartGrid } from '../../../shared/charts/ChartGrid';
 import {
   ChartLabel,
   estimateAxisWidth,
@@ -53,24 +54,12 @@ export const OutputChart = memo(function OutputChartContent({
               fillOpacity={0.22}
             />
           ))}
-          {partTicks.map(({ position, label }) => (
-            <G key={position}>
-              <Line
-                x1={toX(0)}
-                x2={toX(1)}
-                y1={toY(position)}
-                y2={toY(position)}
-                stroke={colors.border}
-              />
-              <ChartLabel
-                text={label}
-                x={axisWidth - 5}
-                y={toY(position)}
-                anchor="end"
-                color={colors.textSecondary}
-              />
-            </G>
-          ))}
+          <ChartGrid
+            ticks={partTicks}
+            leftX={toX(0)}
+            rightX={toX(1)}
+            toY={toY}
+          />
           {timeTicks.map(({ position, label }) => (
             <ChartLabel
               key={position}

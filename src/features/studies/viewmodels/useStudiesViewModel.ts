@@ -120,14 +120,10 @@ export function useStudiesViewModel(): StudiesViewModel {
       (studyId: string) => navigation.navigate('StudyResults', { studyId }),
       [navigation],
     ),
-    editStudy: study => {
-      dialogState.closeDialog();
-      navigation.navigate('StudyEditor', { studyId: study.id });
-    },
-    measureStudy: study => {
-      dialogState.closeDialog();
-      navigation.navigate(getMeasuringRoute(study), { studyId: study.id });
-    },
+    editStudy: study =>
+      navigation.navigate('StudyEditor', { studyId: study.id }),
+    measureStudy: study =>
+      navigation.navigate(getMeasuringRoute(study), { studyId: study.id }),
     deleteStudy: studyIds => {
       dialogState.closeDialog();
       dispatch(deleteStudies(studyIds));

@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MS_PER_SECOND } from '../../../domain/time/units';
 import { Button } from '../../../shared/components/buttons/Button';
 import { IconButton } from '../../../shared/components/buttons/IconButton';
 import type { IconName } from '../../../shared/components/display/Icon';
 import { SegmentedControl } from '../../../shared/components/inputs/SegmentedControl';
+import { useInterval } from '../../../shared/hooks/useInterval';
 import { useLocalizer } from '../../../shared/i18n/LanguageContext';
 import { layout } from '../../../shared/theme/layout';
 import { TOUCH_TARGET_SIZE } from '../../../shared/theme/tokens';
@@ -24,13 +25,7 @@ function RepeatButton({
   onStep(): void;
 }): ReactElement {
   const [isHeld, setIsHeld] = useState(false);
-  const repeatStep = useEffectEvent(onStep);
-  useEffect(() => {
-    const timer = isHeld
-      ? setInterval(() => repeatStep(), REPEAT_INTERVAL_MS)
-      : undefined;
-    return () => clearInterval(timer);
-  }, [isHeld]);
+  useInterval(onStep, REPEAT_INTERVAL_MS, isHeld);
   return (
     <IconButton
       icon={icon}

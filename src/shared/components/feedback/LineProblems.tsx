@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { LineElement } from '../../../domain/line/elements';
+import { hasInvalidElement } from '../../../domain/line/elements';
 import type { Line } from '../../../domain/line/types';
 import { useLocalizer } from '../../i18n/LanguageContext';
 import { listLineProblems } from '../../i18n/lineTexts';
@@ -24,9 +25,7 @@ export function LineProblems({
   const localizer = useLocalizer();
   const { t } = localizer;
   const navigation = useStackNavigation();
-  const hasInvalidStation = elements.some(
-    element => element.kind === 'invalid',
-  );
+  const hasInvalidStation = hasInvalidElement(elements);
   return (
     <Screen header={<ScreenHeader title={title} subtitle={line.name} />}>
       <ScrollContent>

@@ -36,7 +36,7 @@ export function ExpandableRow({
         style={styles.summary}
       >
         <View style={layout.wrappingRow}>
-          <ThemedText style={layout.rowTitle}>{title}</ThemedText>
+          <ThemedText style={layout.shrink}>{title}</ThemedText>
           <View style={layout.rowEnd}>
             {!!warning && (
               <View>

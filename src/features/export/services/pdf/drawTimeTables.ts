@@ -1,6 +1,7 @@
-import { sum } from 'd3-array';
 import { splitIntoEvenChunks } from '../../../../domain/collections';
 import {
+  getDisplayedMs,
+  hasEditedTime,
   isOutlier,
   type CycleRow,
   type StepColumn,
@@ -27,15 +28,8 @@ function buildTimeCell(
       color: lightColors.textSecondary,
     };
   }
-  const editMark = cell.times.some(time => time.measuredMs !== undefined)
-    ? '* '
-    : '';
-  const text =
-    editMark +
-    localizer.formatTime(
-      cell.valueMs ?? sum(cell.times, time => time.durationMs),
-      unit,
-    );
+  const editMark = hasEditedTime(cell) ? '* ' : '';
+  const text = editMark + localizer.formatTime(getDisplayedMs(cell), unit);
   if (cell.valueMs === null) {
     return { text, isStruck: true, color: lightColors.textSecondary };
   }

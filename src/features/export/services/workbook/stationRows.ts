@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import { utils } from 'xlsx';
 import {
   calculatePartIntervalMs,
@@ -8,6 +7,7 @@ import type {
   LineElement,
   StorageElement,
 } from '../../../../domain/line/elements';
+import { sumValueAddingMs } from '../../../../domain/line/elements';
 import {
   TIE_TOLERANCE_MS,
   type LineAnalysis,
@@ -152,9 +152,7 @@ function createProcessCells(
     ),
     valueAdding: createTimeFormulaCell(
       getStudyField('valueAddingTime'),
-      sum(load.workItems, item =>
-        item.category === 'valueAdding' ? item.durationMs : 0,
-      ),
+      sumValueAddingMs(load.workItems),
       unit,
     ),
   };

@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 import { clampNumber } from '../../../../domain/arithmetic';
 import { getTargetAccuracyPercent } from '../../../../domain/statistics/cycleTotals';
+import { getAllowancePercent } from '../../../../domain/statistics/studyAnalysis';
 import { ALLOWANCE_KINDS } from '../../../../domain/study/types';
 import type { ReportContext, StudyReport } from '../../types/report';
 import {
@@ -71,7 +72,7 @@ function addTimeFields(
   );
   for (const kind of ALLOWANCE_KINDS) {
     sheet.addField(kind, `${t(`study.allowances.${kind}`)} (%)`, () =>
-      createNumberCell(study.allowancePercents?.[kind] ?? 0),
+      createNumberCell(getAllowancePercent(study, kind)),
     );
   }
   addTimeField(

@@ -1,7 +1,7 @@
-import { sum } from 'd3-array';
 import { utils } from 'xlsx';
 import type { StudyAnalysis } from '../../../../domain/statistics/studyAnalysis';
 import {
+  getDisplayedMs,
   isPerformed,
   type TimeCell,
 } from '../../../../domain/statistics/timeTable';
@@ -51,10 +51,7 @@ export function addTimeRows(
     if (cell.valueMs !== null) {
       return createTimeCell(cell.valueMs, unit);
     }
-    const timeText = formatTime(
-      sum(cell.times, time => time.durationMs),
-      unit,
-    );
+    const timeText = formatTime(getDisplayedMs(cell), unit);
     // The frequency counts a text that starts with "deleted" as a performed step.
     return isPerformed(cell) && !cycle.deleted
       ? `${t('study.statuses.deleted')} ${timeText}`

@@ -1,7 +1,8 @@
-import { sum } from 'd3-array';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
+  getDisplayedMs,
+  hasEditedTime,
   isOutlier,
   type StepColumn,
   type TimeCell,
@@ -51,10 +52,7 @@ export const TimeCellButton = memo(function TimeCellButtonContent({
   }
 
   const isMarked = isOutlier(cell, column);
-  const value = formatTime(
-    valueMs ?? sum(times, time => time.durationMs),
-    unit,
-  );
+  const value = formatTime(getDisplayedMs(cell), unit);
   const { flag } = times[times.length - 1];
   const countedColor = isMarked ? 'warning' : 'text';
   const statuses = new Set(
@@ -78,9 +76,7 @@ export const TimeCellButton = memo(function TimeCellButtonContent({
       style={cellStyle}
     >
       <View style={[styles.value, isMarked && styles.outlier]}>
-        {times.some(time => time.measuredMs !== undefined) && (
-          <Icon name="edit-2" size={12} color="accent" />
-        )}
+        {hasEditedTime(cell) && <Icon name="edit-2" size={12} color="accent" />}
         <DetailText
           isFigure
           isStruck={valueMs === null}

@@ -38,7 +38,7 @@ export const MEASURING_SCENARIOS = {
     await preview.tapAndWait(t('recorder.nextStep'), 1_100);
     await captureState('running');
     const interruptionButton = preview.find(
-      t('recorder.holdSpecialTime'),
+      t('recorder.holdInterruption'),
       'switch',
     );
     await preview.touchDown(interruptionButton);
@@ -48,7 +48,7 @@ export const MEASURING_SCENARIOS = {
     await captureState('locked');
     await preview.page.reload();
     await preview.find(t('recorder.keepTiming')).waitFor();
-    await captureState('away');
+    await captureState('background-time');
   },
 
   async stepTimer(context) {

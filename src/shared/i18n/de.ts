@@ -241,10 +241,10 @@ export const de: typeof en = {
     },
   },
   recorder: {
-    awayMessage:
+    backgroundTimeMessage:
       'Messen Sie weiter, zählt diese Zeit mit. Beginnen Sie einen neuen Zyklus, bleibt der offene als unvollständig erhalten und die Uhr wartet auf Ihren nächsten Fingertipp.',
-    awayTitle: 'Die App war {{duration}} nicht geöffnet',
-    holdSpecialTime: 'Für Sonderzeit halten',
+    backgroundTimeTitle: 'Die App war {{duration}} nicht geöffnet',
+    holdInterruption: 'Für Sonderzeit halten',
     keepTiming: 'Weiter messen',
     lap: 'Runde',
     lapNumber: 'Runde {{number}}',
@@ -269,7 +269,7 @@ export const de: typeof en = {
     resume: 'Fortsetzen',
     runningStep: 'Laufender Schritt',
     skipStep: 'Auslassen',
-    specialTime: 'Sonderzeit',
+    interruption: 'Sonderzeit',
     start: 'Start',
     startHint: 'Tippen Sie bei Beginn auf Start',
     startNewCycle: 'Neuen Zyklus beginnen',
@@ -302,7 +302,7 @@ export const de: typeof en = {
       end: 'Ende',
       start: 'Beginn',
     },
-    endSpecialTime: 'Sonderzeit beenden',
+    endInterruption: 'Sonderzeit beenden',
     frameReadout: '{{time}} · Bild {{number}}',
     markStart: 'Start markieren',
     markStepEnd: 'Ende markieren',

@@ -232,10 +232,10 @@ export const en = {
     },
   },
   recorder: {
-    awayMessage:
+    backgroundTimeMessage:
       'If you keep timing, the time away counts. If you start a new cycle, the open one is kept as incomplete and the clock waits for your next tap.',
-    awayTitle: 'You were away for {{duration}}',
-    holdSpecialTime: 'Hold for special time',
+    backgroundTimeTitle: 'You were away for {{duration}}',
+    holdInterruption: 'Hold for special time',
     keepTiming: 'Keep timing',
     lap: 'Lap',
     lapNumber: 'Lap {{number}}',
@@ -260,7 +260,7 @@ export const en = {
     resume: 'Resume',
     runningStep: 'Running step',
     skipStep: 'Skip step',
-    specialTime: 'Special time',
+    interruption: 'Special time',
     start: 'Start',
     startHint: 'Tap Start as this step begins',
     startNewCycle: 'Start a new cycle',
@@ -292,7 +292,7 @@ export const en = {
       end: 'End of step',
       start: 'Start of step',
     },
-    endSpecialTime: 'End special time',
+    endInterruption: 'End special time',
     frameReadout: '{{time}} · frame {{number}}',
     markStart: 'Mark start',
     markStepEnd: 'Mark step end',

@@ -115,7 +115,7 @@ export function enterBackground(): AppThunk {
   };
 }
 
-function recoverWith(
+function createRecoveryThunk(
   advanceAnchor: (anchor: ClockAnchor, reading: ClockReading) => ClockAnchor,
 ): AppThunk {
   return (dispatch, getState, { platform, flushState }) => {
@@ -137,9 +137,9 @@ function recoverWith(
 }
 
 export function recoverAfterBackground(): AppThunk {
-  return recoverWith(advanceAfterBackground);
+  return createRecoveryThunk(advanceAfterBackground);
 }
 
 export function recoverAfterRelaunch(): AppThunk {
-  return recoverWith(advanceAfterRelaunch);
+  return createRecoveryThunk(advanceAfterRelaunch);
 }

@@ -74,12 +74,17 @@ test.each([
   },
 );
 
-test('a known-time machine has its own required count and needs no operator', () => {
-  expect(
-    buildLineAnalysis([buildMachine(120_000)], { demand: DEMAND }).takt,
-  ).toMatchObject({
-    minOperatorCount: 0,
-    machineCounts: [{ requiredCount: 3 }],
+describe('a known-time machine', () => {
+  const { takt } = buildLineAnalysis([buildMachine(120_000)], {
+    demand: DEMAND,
+  });
+
+  test('has its own required count', () => {
+    expect(takt).toMatchObject({ machineCounts: [{ requiredCount: 3 }] });
+  });
+
+  test('needs no operator', () => {
+    expect(takt).toMatchObject({ minOperatorCount: 0 });
   });
 });
 

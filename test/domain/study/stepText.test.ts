@@ -20,14 +20,17 @@ test.each(['A\nB', 'A\r\nB\r\n', 'A\rB', 'A\u2028B', '\ufeff  A \n\n \t\n B'])(
 );
 
 test('parsing the text of parsed steps changes nothing', () => {
-  const awkwardText = fc.string({
+  const whitespaceText = fc.string({
     unit: fc.constantFrom(...'ae \n\r\t\u0301\u200b\u00a0\u0000'),
   });
   fc.assert(
-    fc.property(fc.oneof(awkwardText, fc.string({ unit: 'binary' })), text => {
-      const names = parseStepNames(text);
-      expect(parseStepNames(names.join('\n'))).toEqual(names);
-    }),
+    fc.property(
+      fc.oneof(whitespaceText, fc.string({ unit: 'binary' })),
+      text => {
+        const names = parseStepNames(text);
+        expect(parseStepNames(names.join('\n'))).toEqual(names);
+      },
+    ),
     { seed: 1, numRuns: 5_000 },
   );
 });

@@ -53,15 +53,21 @@ describe('a study', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
-  test('shows an error and leaves no file after a failed write', async () => {
-    platform.files.maxFileBytes = 10;
+  describe('after a failed write', () => {
+    beforeEach(async () => {
+      platform.files.maxFileBytes = 10;
+      await exportCsv();
+    });
 
-    await exportCsv();
+    test('shows an error', () => {
+      expect(screen.getByRole('alert')).toHaveTextContent(
+        /The file could not be written/,
+      );
+    });
 
-    expect(screen.getByRole('alert')).toHaveTextContent(
-      /The file could not be written/,
-    );
-    expect(platform.files.contents.size).toBe(0);
+    test('leaves no file', () => {
+      expect(platform.files.contents.size).toBe(0);
+    });
   });
 });
 

@@ -142,34 +142,35 @@ test('a restored cycle counts again', async () => {
 });
 
 test.each([
-  ['Bin empty', 'Bin empty'],
-  ['x'.repeat(201), 'A note can have at most 200 characters.'],
-])(
-  'an interruption’s note of %j is saved or refused',
-  async (note, expected) => {
-    await openResults(
-      buildStudy({
-        cyclesMs: [[1_000]],
-        interruptions: [
-          {
-            id: 'interrupt1',
-            cycleId: null,
-            startMs: 0,
-            durationMs: 5_000,
-            note: '',
-          },
-        ],
-      }),
-    );
-    await press('Interruptions 1', 'tab');
-    await press('Special time');
+  ['within the limit is saved', 'Bin empty', 'Bin empty'],
+  [
+    'over the limit is refused',
+    'x'.repeat(201),
+    'A note can have at most 200 characters.',
+  ],
+])('an interruption’s note %s', async (_, note, expected) => {
+  await openResults(
+    buildStudy({
+      cyclesMs: [[1_000]],
+      interruptions: [
+        {
+          id: 'interrupt1',
+          cycleId: null,
+          startMs: 0,
+          durationMs: 5_000,
+          note: '',
+        },
+      ],
+    }),
+  );
+  await press('Interruptions 1', 'tab');
+  await press('Special time');
 
-    await typeText('Note', note);
-    await press('Save');
+  await typeText('Note', note);
+  await press('Save');
 
-    expect(screen.getByText(expected)).toBeOnTheScreen();
-  },
-);
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
 
 test('a wider target accuracy makes the cycles enough', async () => {
   await openResults(

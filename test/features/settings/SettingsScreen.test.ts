@@ -85,22 +85,34 @@ describe('in the settings', () => {
     },
   );
 
-  test('a restore shows what the file holds and changes nothing until it is confirmed', async () => {
-    platform.filePicker.pickedBytes = sampleBackup;
+  describe('an unconfirmed restore', () => {
+    beforeEach(async () => {
+      platform.filePicker.pickedBytes = sampleBackup;
+      await pressAndWait('Restore backup');
+    });
 
-    await pressAndWait('Restore backup');
+    test('shows what the file holds', () => {
+      expect(['Studies', 'Lines'].map(getFigure)).toEqual(['4', '1']);
+    });
 
-    expect(['Studies', 'Lines'].map(getFigure)).toEqual(['4', '1']);
-    expect((await readStoredState()).studies).toEqual(ownData.studies);
+    test('changes nothing', async () => {
+      expect((await readStoredState()).studies).toEqual(ownData.studies);
+    });
   });
 
-  test('an invalid file is refused with its cause and changes nothing', async () => {
-    platform.filePicker.pickedBytes = sampleBackup.subarray(0, 500);
+  describe('an invalid file', () => {
+    beforeEach(async () => {
+      platform.filePicker.pickedBytes = sampleBackup.subarray(0, 500);
+      await pressAndWait('Restore backup');
+    });
 
-    await pressAndWait('Restore backup');
+    test('is refused with its cause', () => {
+      expect(screen.getByText(/^The file is cut off/)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(/^The file is cut off/)).toBeOnTheScreen();
-    expect((await readStoredState()).studies).toEqual(ownData.studies);
+    test('changes nothing', async () => {
+      expect((await readStoredState()).studies).toEqual(ownData.studies);
+    });
   });
 
   test('a restore that cannot be stored keeps the old data', async () => {

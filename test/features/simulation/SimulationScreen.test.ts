@@ -149,19 +149,25 @@ describe('a line of 60 s and 30 s', () => {
     expect((await readStoredState()).simRuns).toEqual({});
   });
 
-  test('a run stays readable after a station is deleted, and says that the line has changed', async () => {
-    await pressAndWait('Run');
-    await press('Back');
-    await press('Mill');
-    await press('Delete station');
-    await press('Delete');
+  describe('a run whose station was deleted', () => {
+    beforeEach(async () => {
+      await pressAndWait('Run');
+      await press('Back');
+      await press('Mill');
+      await press('Delete station');
+      await press('Delete');
+      await press('Simulate');
+    });
 
-    await press('Simulate');
+    test('stays readable', () => {
+      expect(screen.getByText('Mill')).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText('Mill')).toBeOnTheScreen();
-    expect(
-      screen.getByText(/^The line has changed since this run/),
-    ).toBeOnTheScreen();
+    test('says that the line has changed', () => {
+      expect(
+        screen.getByText(/^The line has changed since this run/),
+      ).toBeOnTheScreen();
+    });
   });
 });
 

@@ -80,17 +80,25 @@ describe('with two studies', () => {
   });
 });
 
-test('deleting a study that a line uses names the line and leaves a placeholder', async () => {
+describe('deleting a study that a line uses', () => {
   const study = buildStudy({ cyclesMs: [[1_000]] });
   const line = buildLine([buildStudyStation(study)]);
-  await renderApp(buildData({ studies: [study], lines: [line] }));
-  await press('Actions for Assembly');
-  await press('Delete study');
-  expect(screen.getByText(/Used in: Line 1/)).toBeOnTheScreen();
 
-  await press('Delete');
+  beforeEach(async () => {
+    await renderApp(buildData({ studies: [study], lines: [line] }));
+    await press('Actions for Assembly');
+    await press('Delete study');
+  });
 
-  expect((await readStoredState()).lines[line.id].stations).toMatchObject([
-    { name: 'Assembly', studyId: null },
-  ]);
+  test('names the line', () => {
+    expect(screen.getByText(/Used in: Line 1/)).toBeOnTheScreen();
+  });
+
+  test('leaves a placeholder', async () => {
+    await press('Delete');
+
+    expect((await readStoredState()).lines[line.id].stations).toMatchObject([
+      { name: 'Assembly', studyId: null },
+    ]);
+  });
 });

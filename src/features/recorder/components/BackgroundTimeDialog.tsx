@@ -24,7 +24,7 @@ export function BackgroundTimeDialog({
   return (
     <Dialog
       isScrimInactive
-      title={t('recorder.awayTitle', {
+      title={t('recorder.backgroundTimeTitle', {
         duration: formatPeriod(wholeSeconds * MS_PER_SECOND),
       })}
       onClose={onKeep}
@@ -40,7 +40,9 @@ export function BackgroundTimeDialog({
         </>
       }
     >
-      <ThemedText color="textSecondary">{t('recorder.awayMessage')}</ThemedText>
+      <ThemedText color="textSecondary">
+        {t('recorder.backgroundTimeMessage')}
+      </ThemedText>
     </Dialog>
   );
 }

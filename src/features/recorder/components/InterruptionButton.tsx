@@ -44,7 +44,7 @@ function InterruptionTime({
       color="onInterruption"
       numberOfLines={1}
     >
-      {t('recorder.specialTime')} {formatTimeWithUnit(elapsedMs, unit)}
+      {t('recorder.interruption')} {formatTimeWithUnit(elapsedMs, unit)}
     </ThemedText>
   );
 }
@@ -86,7 +86,7 @@ export function InterruptionButton({
       {...viewProps}
       role="switch"
       aria-checked={isActive}
-      aria-label={t('recorder.holdSpecialTime')}
+      aria-label={t('recorder.holdInterruption')}
       style={[
         styles.button,
         isActive && styles.active,
@@ -107,7 +107,7 @@ export function InterruptionButton({
         </View>
       ) : (
         <ThemedText weight="semiBold" color="warning" style={layout.shrink}>
-          {t('recorder.holdSpecialTime')}
+          {t('recorder.holdInterruption')}
         </ThemedText>
       )}
     </View>

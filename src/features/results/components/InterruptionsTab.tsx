@@ -38,7 +38,7 @@ export function InterruptionsTab({
               item.cycleNumber !== null &&
                 t('study.cycleNumber', { number: item.cycleNumber }),
               item.step?.name,
-            ) || t('recorder.specialTime')
+            ) || t('recorder.interruption')
           }
           subtitle={item.note || t('results.addNote')}
           value={formatTimeWithUnit(item.durationMs, unit)}

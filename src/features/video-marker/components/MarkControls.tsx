@@ -82,7 +82,9 @@ export function MarkControls({
         />
         <TimingButton
           icon="pause-circle"
-          label={t(isPaused ? 'video.endSpecialTime' : 'recorder.specialTime')}
+          label={t(
+            isPaused ? 'video.endInterruption' : 'recorder.interruption',
+          )}
           color={isPaused ? 'onInterruption' : 'warning'}
           isDisabled={!runningStep || !canAddInterruption(study)}
           onTouchDown={viewModel.markInterruption}

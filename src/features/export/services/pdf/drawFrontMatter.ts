@@ -100,7 +100,7 @@ export function drawCover(flow: PageFlow, report: LineReport): void {
   ]);
 }
 
-/** Reserves a place for each title. `drawContentsEntry` fills it once the page number is known. */
+/** Reserves a row for each title. `drawContentsEntry` fills it once the page number is known. */
 export function reserveContents(
   flow: PageFlow,
   titles: string[],

@@ -31,7 +31,7 @@ interface StyledCell {
 
 export type TableCell = string | StyledCell;
 
-interface PlacedColumn {
+interface ColumnLayout {
   x: number;
   width: number;
   isNumeric?: boolean;
@@ -46,7 +46,7 @@ export function toTotalRow(texts: string[]): TableCell[] {
   return texts.map(text => ({ text, isStrong: true, fill: lightColors.field }));
 }
 
-function placeColumns(columns: TableColumn[]): PlacedColumn[] {
+function layoutColumns(columns: TableColumn[]): ColumnLayout[] {
   const flexibleWidth =
     (CONTENT_WIDTH - sum(columns, column => column.width)) /
     columns.filter(column => !column.width).length;
@@ -59,7 +59,7 @@ function placeColumns(columns: TableColumn[]): PlacedColumn[] {
 
 function layoutRow(
   { canvas }: PageFlow,
-  columns: PlacedColumn[],
+  columns: ColumnLayout[],
   row: TableCell[],
   isHeader: boolean,
 ): RowLayout {
@@ -91,7 +91,7 @@ function layoutRow(
 
 function drawRow(
   flow: PageFlow,
-  columns: PlacedColumn[],
+  columns: ColumnLayout[],
   { cells, height }: RowLayout,
 ): void {
   const { canvas, y } = flow;
@@ -129,28 +129,28 @@ export function* drawTable(
   columns: TableColumn[],
   rows: TableCell[][],
 ): Task<void> {
-  const placedColumns = placeColumns(columns);
+  const columnLayouts = layoutColumns(columns);
   const headerCells = columns.map(({ title }) => ({
     text: title,
     isStrong: true,
     color: lightColors.accent,
     fill: lightColors.accentSoft,
   }));
-  const header = layoutRow(flow, placedColumns, headerCells, true);
+  const header = layoutRow(flow, columnLayouts, headerCells, true);
   flow.reserveHeight(
     header.height +
       Math.min(rows.length, MIN_FIRST_PAGE_ROW_COUNT) *
         (LINE_HEIGHT + 2 * PADDING_Y),
   );
   for (const [index, row] of rows.entries()) {
-    const rowLayout = layoutRow(flow, placedColumns, row, false);
+    const rowLayout = layoutRow(flow, columnLayouts, row, false);
     const isNewPage = flow.reserveHeight(
       rowLayout.height + (index === 0 ? header.height : 0),
     );
     if (isNewPage || index === 0) {
-      drawRow(flow, placedColumns, header);
+      drawRow(flow, columnLayouts, header);
     }
-    drawRow(flow, placedColumns, rowLayout);
+    drawRow(flow, columnLayouts, rowLayout);
     yield index / rows.length;
   }
   flow.y += 6;
